@@ -1,0 +1,41 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Calendar date without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
+export type IsoDate = string;
+/** Calendar month as `YYYY-MM`. */
+export type IsoMonth = string;
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function formatIsoDate(instant: Date | number): IsoDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the start of `date` in the device's time zone. */
+export function parseIsoDate(date: IsoDate): Date {
+  return parseISO(date);
+}
+
+export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
+  return formatIsoDate(addDays(parseIsoDate(date), dayCount));
+}
+
+/** The result is negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate));
+}
+
+export function getIsoMonth(date: IsoDate): IsoMonth {
+  return date.slice(0, 7);
+}
+
+export function getYear(date: IsoDate): number {
+  return Number(date.slice(0, 4));
+}
+
+/** Returns 1 for January through 12 for December. */
+export function getMonthNumber(date: IsoDate): number {
+  return Number(date.slice(5, 7));
+}

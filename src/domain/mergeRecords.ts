@@ -1,0 +1,49 @@
+import { stringify } from 'safe-stable-stringify';
+
+import { compareStrings } from './ordering';
+import { getRecordKey, isTombstone, type StoredRecord } from './records';
+
+export interface MergeResult {
+  /** Incoming versions that are new or outrank the current version. The caller writes these. */
+  accepted: StoredRecord[];
+  /** Incoming versions that equal the current version. */
+  unchanged: StoredRecord[];
+  /** Incoming versions that the current version outranks. */
+  superseded: StoredRecord[];
+}
+
+/**
+ * Total order over the versions of one record; positive when `left` wins. The newer `updatedAt`
+ * wins, then a tombstone, then the greater canonical JSON.
+ */
+export function compareVersions(left: StoredRecord, right: StoredRecord): number {
+  return (
+    left.updatedAt - right.updatedAt ||
+    Number(isTombstone(left)) - Number(isTombstone(right)) ||
+    compareStrings(stringify(left), stringify(right))
+  );
+}
+
+/** Last-writer-wins merge. Of several incoming versions of one record, only the winner is reported. */
+export function mergeRecords(
+  getCurrentRecord: (recordKey: string) => StoredRecord | undefined,
+  incomingRecords: Iterable<StoredRecord>,
+): MergeResult {
+  const incomingByKey = new Map<string, StoredRecord>();
+  for (const record of incomingRecords) {
+    const recordKey = getRecordKey(record);
+    const otherVersion = incomingByKey.get(recordKey);
+    if (!otherVersion || compareVersions(record, otherVersion) > 0)
+      incomingByKey.set(recordKey, record);
+  }
+
+  const result: MergeResult = { accepted: [], unchanged: [], superseded: [] };
+  for (const [recordKey, record] of incomingByKey) {
+    const currentRecord = getCurrentRecord(recordKey);
+    const order = currentRecord ? compareVersions(record, currentRecord) : 1;
+    if (order > 0) result.accepted.push(record);
+    else if (order === 0) result.unchanged.push(record);
+    else result.superseded.push(record);
+  }
+  return result;
+}

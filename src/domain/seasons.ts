@@ -1,0 +1,64 @@
+import { getMonthNumber, getYear, type IsoDate } from './isoDate';
+import { compareStrings } from './ordering';
+import { createRandomId, getDefaultSeasonId } from './recordIds';
+import type { Season, Unstamped } from './records';
+
+export type DateRange = Pick<Season, 'startDate' | 'endDate'>;
+
+const SEASON_START_MONTH = 10;
+
+export function containsDate(range: DateRange, date: IsoDate): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}
+
+export function areRangesOverlapping(left: DateRange, right: DateRange): boolean {
+  return left.startDate <= right.endDate && right.startDate <= left.endDate;
+}
+
+export function compareSeasons(left: Season, right: Season): number {
+  return compareStrings(left.startDate, right.startDate) || compareStrings(left.id, right.id);
+}
+
+/** `seasons` must be in `compareSeasons` order; where synced seasons overlap, the first one applies. */
+export function findSeasonByDate(seasons: readonly Season[], date: IsoDate): Season | undefined {
+  return seasons.find((season) => containsDate(season, date));
+}
+
+/** Returns the season that contains `today`, else the latest started one, else the first upcoming one. */
+export function findCurrentSeason(seasons: readonly Season[], today: IsoDate): Season | undefined {
+  return (
+    findSeasonByDate(seasons, today) ??
+    seasons.findLast((season) => season.startDate <= today) ??
+    seasons[0]
+  );
+}
+
+/** Returns the pass year, 1 October to 30 September, that contains `date`. */
+export function getPassYearRange(date: IsoDate): DateRange {
+  const startYear = getPassStartYear(date);
+  return { startDate: `${startYear}-10-01`, endDate: `${startYear + 1}-09-30` };
+}
+
+export function getPassStartYear(date: IsoDate): number {
+  return getYear(date) - (getMonthNumber(date) < SEASON_START_MONTH ? 1 : 0);
+}
+
+export function formatSeasonLabel(startYear: number): string {
+  return `${startYear}/${String(startYear + 1).slice(-2)}`;
+}
+
+export function createSeason(
+  range: DateRange,
+  existingSeasons: readonly Pick<Season, 'id'>[],
+): Unstamped<Season> {
+  const startYear = getYear(range.startDate);
+  const defaultId = getDefaultSeasonId(startYear);
+  return {
+    kind: 'season',
+    id: existingSeasons.some((season) => season.id === defaultId) ? createRandomId() : defaultId,
+    label: formatSeasonLabel(startYear),
+    startDate: range.startDate,
+    endDate: range.endDate,
+    status: 'active',
+  };
+}
