@@ -1,0 +1,5 @@
+import type { CrashReporter } from './CrashReporter';
+
+export function createDeviceCrashReporter(): CrashReporter {
+  return { reportError: () => undefined };
+}

@@ -1,0 +1,5 @@
+import type { CalendarService } from './CalendarService';
+
+export function createDeviceCalendarService(): CalendarService {
+  return {};
+}

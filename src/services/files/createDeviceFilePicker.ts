@@ -1,0 +1,5 @@
+import type { FilePicker } from './FilePicker';
+
+export function createDeviceFilePicker(): FilePicker {
+  return {};
+}

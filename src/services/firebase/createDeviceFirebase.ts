@@ -1,0 +1,5 @@
+import type { ConnectFirebase } from './FirebaseConnection';
+
+export function createDeviceFirebase(): ConnectFirebase | null {
+  return null;
+}

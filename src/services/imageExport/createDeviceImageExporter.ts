@@ -1,0 +1,5 @@
+import type { ImageExporter } from './ImageExporter';
+
+export function createDeviceImageExporter(): ImageExporter {
+  return {};
+}

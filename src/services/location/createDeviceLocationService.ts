@@ -1,0 +1,5 @@
+import type { LocationService } from './LocationService';
+
+export function createDeviceLocationService(): LocationService {
+  return {};
+}

@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { DeviceValues } from '../../services/storage/deviceValueStorage';
+
+const initialState: DeviceValues = {};
+
+/** Mirrors the stored device-local values. Access them through `defineDeviceValue`. */
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceValueWritten(state, action: PayloadAction<{ name: string; value: object }>) {
+      state[action.payload.name] = action.payload.value;
+    },
+  },
+});
+
+export const { deviceValueWritten } = deviceSlice.actions;

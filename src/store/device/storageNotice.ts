@@ -1,0 +1,4 @@
+import { defineDeviceValue } from './defineDeviceValue';
+
+export const { selectValue: selectStorageNotice, updateValue: updateStorageNotice } =
+  defineDeviceValue<{ dismissedKeys: string[] }>('storageNotice', { dismissedKeys: [] });
