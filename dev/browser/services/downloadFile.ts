@@ -1,0 +1,6 @@
+export function downloadFile(fileName: string, url: string): void {
+  const link = document.createElement('a');
+  link.download = fileName;
+  link.href = url;
+  link.click();
+}

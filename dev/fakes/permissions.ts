@@ -1,0 +1,1 @@
+export type Permission = 'location' | 'photos' | 'calendar' | 'notifications';

@@ -1,0 +1,8 @@
+import './src/services/cryptoPolyfill';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './src/App';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+registerRootComponent(createApp(createDeviceServices()));

@@ -1,0 +1,3 @@
+export function DeleteDataRow() {
+  return null;
+}

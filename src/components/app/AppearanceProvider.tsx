@@ -1,0 +1,38 @@
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+import { ThemeProvider } from 'styled-components/native';
+
+import { getTheme } from '../../config/designs';
+import type { Settings } from '../../domain/settings';
+import { FormattersContext } from '../../hooks/useFormatters';
+import { createI18n } from '../../i18n/createI18n';
+import { formattersByLanguage } from '../../i18n/formatters';
+
+type AppearanceProviderProps = Partial<Pick<Settings, 'design' | 'mode' | 'language'>> & {
+  children: ReactNode;
+};
+
+/** Provides theme, messages and formatters. Omitted settings follow the device. */
+export function AppearanceProvider({
+  design = 1,
+  mode = 'system',
+  language: chosenLanguage,
+  children,
+}: AppearanceProviderProps) {
+  const systemMode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [deviceLocale] = useLocales();
+  const language = chosenLanguage ?? (deviceLocale.languageCode === 'de' ? 'de' : 'en');
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const theme = getTheme(design, mode === 'system' ? systemMode : mode);
+  return (
+    <ThemeProvider theme={theme}>
+      <StatusBar style={theme.mode === 'dark' ? 'light' : 'dark'} />
+      <I18nextProvider i18n={i18n}>
+        <FormattersContext value={formattersByLanguage[language]}>{children}</FormattersContext>
+      </I18nextProvider>
+    </ThemeProvider>
+  );
+}

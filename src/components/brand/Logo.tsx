@@ -1,0 +1,3 @@
+export function Logo(_props: { size: number }) {
+  return null;
+}

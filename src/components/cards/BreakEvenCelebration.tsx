@@ -1,0 +1,3 @@
+export function BreakEvenCelebration(_props: { seasonId: string }) {
+  return null;
+}

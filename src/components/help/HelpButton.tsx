@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { HelpTopic } from '../../domain/helpTopics';
+import { IconButton } from '../ui/IconButton';
+
+/** Opens the help article that explains an adjacent figure. */
+export function HelpButton({ topic }: { topic: HelpTopic }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="help-circle-outline"
+      variant="plain"
+      color="textMuted"
+      label={t('help.title')}
+      onPress={() => navigation.navigate('Help', { topic })}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function ProjectionLine(_props: { seasonId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RenewalCheckCard(_props: { seasonId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnusedEntriesHint(_props: { seasonId: string }) {
+  return null;
+}

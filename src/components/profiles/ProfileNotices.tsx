@@ -1,0 +1,3 @@
+export function ProfileNotices() {
+  return null;
+}

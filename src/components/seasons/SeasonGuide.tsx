@@ -1,0 +1,3 @@
+export function SeasonGuide() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DailyTipCard() {
+  return null;
+}

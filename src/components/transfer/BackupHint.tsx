@@ -1,0 +1,3 @@
+export function BackupHint() {
+  return null;
+}

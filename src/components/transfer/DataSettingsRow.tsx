@@ -1,0 +1,3 @@
+export function DataSettingsRow() {
+  return null;
+}

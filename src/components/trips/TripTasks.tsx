@@ -1,0 +1,3 @@
+export function TripTasks() {
+  return null;
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ColorToken } from '../../config/theme';
+import { Icon } from './Icon';
+
+/** Marks a control that requires Pro. */
+export function LockIcon({ color = 'textMuted' }: { color?: ColorToken }) {
+  const { t } = useTranslation();
+  return (
+    <View role="img" aria-label={t('common.requiresPro')} testID="pro-lock">
+      <Icon name="lock-closed" size={15} color={color} />
+    </View>
+  );
+}

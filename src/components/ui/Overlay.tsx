@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+interface OverlayProps {
+  /** The accessible name. */
+  label: string;
+  justify: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal layer that closes on a backdrop press and on the system's back action. */
+export function Overlay({ label, justify, onClose, children }: OverlayProps) {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: colors.backdrop }]}
+      >
+        <View style={[styles.fill, { justifyContent: justify }]} onAccessibilityEscape={onClose}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,3 @@
+export function VisitDraftRecovery() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const designs = defineMessages({ en: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const discounts = defineMessages({ en: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const trips = defineMessages({ en: {}, de: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const visits = defineMessages({ en: {}, de: {} });

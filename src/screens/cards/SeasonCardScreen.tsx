@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function SeasonCardScreen() {
+  return <Screen title="SeasonCard">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function SeasonReviewScreen() {
+  return <Screen title="SeasonReview">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function TripCreateScreen() {
+  return <Screen title="TripCreate">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function TripListScreen() {
+  return <Screen>{null}</Screen>;
+}

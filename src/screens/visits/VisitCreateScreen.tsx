@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function VisitCreateScreen() {
+  return <Screen title="VisitCreate">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function VisitEditScreen() {
+  return <Screen title="VisitEdit">{null}</Screen>;
+}
