@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { environment } from '../../config/environment';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+
+/** Renders nothing in a build without operator configuration. */
+export function OperatorDetails() {
+  const { t } = useTranslation();
+  const lines = [
+    environment.operatorName,
+    environment.operatorAddress,
+    environment.operatorEmail,
+  ].filter(Boolean);
+  if (lines.length === 0) return null;
+  return (
+    <Section title={t('legal.operator')}>
+      <Text color="textMuted" selectable>
+        {lines.join('\n')}
+      </Text>
+    </Section>
+  );
+}
