@@ -1,12 +1,12 @@
 import type { CatalogMatch } from './catalog';
 import { TICKET_TYPES, type LocalizedText } from './enums';
-import { compareStrings } from './ordering';
 import { getFareSourceId, getSeasonScopedId } from './recordIds';
-import { isTombstone, type FareRecord, type RecordTable } from './records';
+import type { FareRecord, RecordTable } from './records';
+import { applySeasonOverrides, type ItemSource } from './seasonOverrides';
 
 /** A fare of one season, from whichever source applies. */
 export interface Fare extends Omit<FareRecord, 'kind' | 'updatedAt' | 'copiedFromSeason'> {
-  source: 'user' | 'catalog' | 'copy';
+  source: ItemSource;
   /** Label of the season that the amount dates from, when that is another season. */
   priceSeason?: string;
   isApproximate?: boolean;
@@ -38,37 +38,22 @@ export function listCatalogFares(
   );
 }
 
-/**
- * Returns the fares of a destination in a season, in catalog order and then by id. Precedence: the
- * user's edit or deletion, that season's catalog, a copy from the previous season, the nearest catalog.
- */
+/** Returns the fares of a destination in a season; see `applySeasonOverrides` for the precedence. */
 export function resolveFares(
   catalogMatch: CatalogMatch,
   table: RecordTable<FareRecord>,
   seasonId: string,
   destinationId: string,
 ): Fare[] {
-  const faresById = new Map(
-    listCatalogFares(catalogMatch, seasonId, destinationId).map((fare) => [fare.id, fare]),
-  );
-  const records = Object.values(table)
-    .filter((record) =>
-      isTombstone(record)
-        ? faresById.has(record.id)
-        : record.seasonId === seasonId && record.destinationId === destinationId,
-    )
-    .sort((left, right) => compareStrings(left.id, right.id));
-
-  for (const record of records) {
-    if (isTombstone(record)) {
-      faresById.delete(record.id);
-      continue;
-    }
-    const { kind, updatedAt, copiedFromSeason, ...fields } = record;
-    if (!copiedFromSeason) faresById.set(record.id, { ...fields, source: 'user' });
-    else if (!catalogMatch.isExact || !faresById.has(record.id)) {
-      faresById.set(record.id, { ...fields, source: 'copy', priceSeason: copiedFromSeason });
-    }
-  }
-  return [...faresById.values()];
+  return applySeasonOverrides<FareRecord, Fare>({
+    catalogItems: listCatalogFares(catalogMatch, seasonId, destinationId),
+    isExactCatalog: catalogMatch.isExact,
+    table,
+    isInScope: (record) => record.seasonId === seasonId && record.destinationId === destinationId,
+    createItem: ({ kind, updatedAt, copiedFromSeason, ...fields }, source) => ({
+      ...fields,
+      source,
+      priceSeason: copiedFromSeason,
+    }),
+  });
 }

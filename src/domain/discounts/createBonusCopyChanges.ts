@@ -1,0 +1,43 @@
+import { matchCatalogSeason, type Catalog } from '../catalog';
+import { createDefaultChange, createDeleteChange, type RecordChange } from '../recordChanges';
+import { getSeasonScopedId, getSourceId } from '../recordIds';
+import { isLiveRecord, type PartnerBonusRecord, type RecordTable, type Season } from '../records';
+import { resolvePartnerBonuses } from './partnerBonuses';
+
+/**
+ * Carries the user's own, edited and deleted bonuses of `sourceSeason` over to `targetSeasonId`.
+ * Unedited catalog bonuses need no record: every season resolves them from the bilingual catalog.
+ */
+export function createBonusCopyChanges(
+  catalog: Catalog,
+  table: RecordTable<PartnerBonusRecord>,
+  sourceSeason: Season,
+  targetSeasonId: string,
+): RecordChange[] {
+  const catalogMatch = matchCatalogSeason(catalog, sourceSeason);
+  const bonuses = resolvePartnerBonuses(catalogMatch, table, sourceSeason.id);
+  const liveSourceIds = new Set(bonuses.map(({ id }) => getSourceId(id)));
+
+  const copyChanges = bonuses
+    .filter(({ source }) => source !== 'catalog')
+    .map(({ id }) => table[id])
+    .filter(isLiveRecord<PartnerBonusRecord>)
+    .map((record) =>
+      createDefaultChange({
+        ...record,
+        id: getSeasonScopedId(targetSeasonId, getSourceId(record.id)),
+        seasonId: targetSeasonId,
+        copiedFromSeason: record.copiedFromSeason ?? sourceSeason.label,
+      }),
+    );
+  const deleteChanges = catalogMatch.catalogSeason.partnerBonuses
+    .filter(({ sourceId }) => !liveSourceIds.has(sourceId))
+    .map(({ sourceId }) => ({
+      ...createDeleteChange({
+        kind: 'partnerBonus',
+        id: getSeasonScopedId(targetSeasonId, sourceId),
+      }),
+      isDefault: true,
+    }));
+  return [...copyChanges, ...deleteChanges];
+}
