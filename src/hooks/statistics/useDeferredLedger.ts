@@ -1,0 +1,15 @@
+import { useDeferredValue } from 'react';
+
+import type { Ledger } from '../../domain/ledger';
+import { selectLedger } from '../../store/selectors/ledgerSelectors';
+import { useAppSelector } from '../storeHooks';
+
+/**
+ * Returns the ledger of `seasonId`. A saved visit reaches it in a background render, so memoised
+ * children stay out of the frame that confirms the save. A change of `seasonId` applies at once.
+ */
+export function useDeferredLedger(seasonId: string): Ledger {
+  const ledger = useAppSelector((state) => selectLedger(state, seasonId));
+  const deferredLedger = useDeferredValue(ledger);
+  return useDeferredValue(seasonId) === seasonId ? deferredLedger : ledger;
+}
