@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, isoDateSchema } from './recordSchemas';
+import type { IsoDate } from './isoDate';
 
 /** Response of the `forecast` callable. A value that the provider lacks is null, never 0. */
 export const forecastSchema = z.object({
@@ -10,9 +10,9 @@ export const forecastSchema = z.object({
 });
 export type Forecast = z.infer<typeof forecastSchema>;
 
-export const weatherCacheEntrySchema = forecastSchema.extend({
-  destinationId: idSchema,
-  date: isoDateSchema,
-  fetchedAt: z.int(),
-});
-export type WeatherCacheEntry = z.infer<typeof weatherCacheEntrySchema>;
+export interface WeatherCacheEntry extends Forecast {
+  destinationId: string;
+  date: IsoDate;
+  /** Device time, in milliseconds since the Unix epoch. */
+  fetchedAt: number;
+}
