@@ -68,7 +68,7 @@ export function HeroCard({ seasonId }: { seasonId: string }) {
 
 const useStyles = createStyleHook(({ heroGradient }) => ({
   card: {
-    minHeight: 236,
+    minHeight: 252,
     justifyContent: 'space-between',
     gap: spacing.xxxl,
     padding: spacing.lg,

@@ -1,81 +1,56 @@
 import type { AppTheme, ColorMode } from '../theme';
+import type { Scene } from './artwork/shapes';
+import { alpenglow } from './definitions/alpenglow';
+import { city } from './definitions/city';
+import { glacier } from './definitions/glacier';
+import { lake } from './definitions/lake';
+import { larch } from './definitions/larch';
+import { meadow } from './definitions/meadow';
+import { night } from './definitions/night';
+import { summit } from './definitions/summit';
+import { CATEGORY_COLORS, SHARED_COLORS } from './sharedColors';
 
-const themes: Record<ColorMode, AppTheme> = {
-  light: {
-    design: 1,
-    mode: 'light',
-    colors: {
-      background: '#FFFFFF',
-      surface: '#FFFFFF',
-      field: '#F3F6FA',
-      border: '#E4E8EF',
-      text: '#12122E',
-      textMuted: '#566178',
-      primary: '#5DA9A4',
-      onPrimary: '#12122E',
-      primaryText: '#1F6B66',
-      primarySoft: '#E7F3F2',
-      accent: '#FF6B6B',
-      onAccent: '#12122E',
-      onHero: '#FFFFFF',
-      success: '#17703F',
-      successSoft: '#E4F5EB',
-      warning: '#85540A',
-      warningSoft: '#FDF2DC',
-      danger: '#B4261E',
-      dangerSoft: '#FDEBE9',
-      backdrop: '#12122E73',
-      shadow: '#12122E12',
-    },
-    heroGradient: ['#12122E', '#1B3F73', '#2A7480'],
-    categoryColors: {
-      lift: '#2F5FC4',
-      pool: '#0B7590',
-      ice_rink: '#6650C7',
-      museum: '#9A5B12',
-      sauna: '#B93C3C',
-      other: '#3E7350',
-    },
-  },
-  dark: {
-    design: 1,
-    mode: 'dark',
-    colors: {
-      background: '#0F1218',
-      surface: '#1A2130',
-      field: '#232B3C',
-      border: '#2E384C',
-      text: '#F8FAFC',
-      textMuted: '#A8B3C4',
-      primary: '#7BC4BF',
-      onPrimary: '#12122E',
-      primaryText: '#8FD3CE',
-      primarySoft: '#1C3539',
-      accent: '#FF7B7B',
-      onAccent: '#12122E',
-      onHero: '#FFFFFF',
-      success: '#6FD79B',
-      successSoft: '#173325',
-      warning: '#F2C166',
-      warningSoft: '#382C14',
-      danger: '#FF9A91',
-      dangerSoft: '#3E1F20',
-      backdrop: '#000000A6',
-      shadow: '#00000040',
-    },
-    heroGradient: ['#14163A', '#1A3A5C', '#25646E'],
-    categoryColors: {
-      lift: '#8FB2FF',
-      pool: '#5FCBE6',
-      ice_rink: '#B7A8FF',
-      museum: '#E8B26B',
-      sauna: '#FF9C94',
-      other: '#8FD0A5',
-    },
-  },
+/** In the order of `Settings.design`. Functions, so that only the designs in use are evaluated. */
+const DESIGN_LOADERS = {
+  summit: () => summit,
+  glacier: () => glacier,
+  alpenglow: () => alpenglow,
+  larch: () => larch,
+  lake: () => lake,
+  city: () => city,
+  night: () => night,
+  meadow: () => meadow,
 };
+type DesignName = keyof typeof DESIGN_LOADERS;
+const DESIGN_NAMES = Object.keys(DESIGN_LOADERS) as DesignName[];
+
+export const DESIGN_NUMBERS = DESIGN_NAMES.map((_, index) => index + 1);
+
+export function getDesignName(design: number): DesignName {
+  return DESIGN_NAMES[design - 1] ?? 'summit';
+}
+
+const loadDesign = (design: number) => DESIGN_LOADERS[getDesignName(design)]();
+
+function createTheme(design: number, mode: ColorMode): AppTheme {
+  const { heroGradient, ...colors } = loadDesign(design)[mode];
+  return {
+    design,
+    mode,
+    colors: { ...SHARED_COLORS[mode], ...colors },
+    heroGradient,
+    categoryColors: CATEGORY_COLORS[mode],
+  };
+}
+
+const themeCache: Record<string, AppTheme> = {};
+const sceneCache: Record<number, Scene> = {};
 
 /** Returns the same object for the same arguments. */
-export function getTheme(_design: number, mode: ColorMode): AppTheme {
-  return themes[mode];
+export function getTheme(design: number, mode: ColorMode): AppTheme {
+  return (themeCache[`${design}-${mode}`] ??= createTheme(design, mode));
+}
+
+export function getScene(design: number): Scene {
+  return (sceneCache[design] ??= loadDesign(design).drawScene());
 }
