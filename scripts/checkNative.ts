@@ -1,0 +1,5 @@
+import { checkBundles } from './nativeChecks/checkBundles';
+import { checkNativeConfig } from './nativeChecks/checkNativeConfig';
+
+checkNativeConfig();
+checkBundles();

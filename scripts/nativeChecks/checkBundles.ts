@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { runExpo } from './runExpo';
+
+const OUTPUT_DIRECTORY = 'dist';
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/(dev|test|bench|scripts)\/|\/node_modules\/(maplibre-gl|idb-keyval|react-native-web)\//;
+
+/** Exports the production entry point for both platforms and checks what the bundles contain. */
+export function checkBundles(): void {
+  // React Native ships no Hermes compiler for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  runExpo([
+    'export',
+    '--platform=android',
+    '--platform=ios',
+    '--source-maps',
+    `--output-dir=${OUTPUT_DIRECTORY}`,
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+  ]);
+
+  for (const platform of ['android', 'ios']) {
+    const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+    const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
+    assert(sourceMapName, `${bundleDirectory} contains no source map`);
+    const sourceMapPath = path.join(bundleDirectory, sourceMapName);
+    const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+
+    assert(sources.includes('/src/App.tsx'), `${platform} bundle must contain /src/App.tsx`);
+    const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+    assert.equal(
+      developmentSources.length,
+      0,
+      `${platform} bundle contains development code: ${developmentSources.join(', ')}`,
+    );
+    const { size } = statSync(sourceMapPath.replace(/\.map$/, ''));
+    console.log(`${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(1)} MB`);
+  }
+}
