@@ -1,0 +1,5 @@
+import { buildSync } from 'esbuild';
+
+import { createFunctionsBuildOptions } from './functionsBuildOptions';
+
+buildSync(createFunctionsBuildOptions('functions/src/index.ts', 'functions/lib'));
