@@ -1,9 +1,10 @@
 import { VisitCreateScreen } from '../../screens/visits/VisitCreateScreen';
 import { VisitEditScreen } from '../../screens/visits/VisitEditScreen';
+import type { DraftSource } from '../../store/visits/initialDraft';
 import type { RouteDefinitions } from '../routeTypes';
 
 export type VisitParamList = {
-  VisitCreate: { destinationId?: string; tripId?: string } | undefined;
+  VisitCreate: DraftSource | undefined;
   VisitEdit: { visitId: string };
 };
 

@@ -1,5 +1,98 @@
-import { Screen } from '../../components/ui/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function VisitEditScreen() {
-  return <Screen title="VisitEdit">{null}</Screen>;
+import { PhotoPreview } from '../../components/photos/PhotoPreview';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { ClosedSeasonBanner } from '../../components/visits/ClosedSeasonBanner';
+import { VisitForm } from '../../components/visits/VisitForm';
+import { VisitSummary } from '../../components/visits/VisitSummary';
+import type { Visit } from '../../domain/records';
+import { createEditDraft } from '../../domain/visits/visitDraft';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDestinationLookup } from '../../hooks/useDestinationLookup';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useVisitCommit } from '../../hooks/visits/useVisitCommit';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { selectVisit } from '../../store/selectors/ledgerSelectors';
+import { selectSeasonByDate } from '../../store/selectors/seasonSelectors';
+import { deleteVisit } from '../../store/visits/visitThunks';
+
+export function VisitEditScreen({ navigation, route }: RootScreenProps<'VisitEdit'>) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { requestConfirmation } = useFeedback();
+  const getDestination = useDestinationLookup();
+  const commitVisit = useVisitCommit();
+  // Keeps the form on screen during the exit transition that follows a deletion.
+  const [deletedVisit, setDeletedVisit] = useState<Visit>();
+  const visit = useAppSelector((state) => selectVisit(state, route.params.visitId)) ?? deletedVisit;
+  const season = useAppSelector((state) => visit && selectSeasonByDate(state, visit.date));
+
+  const [confirmDeletion] = useAsyncAction(
+    async (target: Visit, disableDiscardGuard: () => void) => {
+      const isConfirmed = await requestConfirmation({
+        title: t('visits.delete.title'),
+        message: t('visits.delete.message', {
+          destination: getDestination(target.destinationId).name,
+          date: formatDate(target.date),
+        }),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      setDeletedVisit(target);
+      await commitVisit(deleteVisit(target.id), {
+        message: t('visits.delete.done'),
+        changedVisit: target,
+        onCommitted() {
+          disableDiscardGuard();
+          navigation.goBack();
+        },
+      });
+    },
+  );
+
+  if (!visit) {
+    return (
+      <Screen title={t('visits.title')}>
+        <EmptyState
+          icon="trail-sign-outline"
+          title={t('visits.notFound.title')}
+          message={t('visits.notFound.message')}
+        />
+      </Screen>
+    );
+  }
+  if (season?.status === 'closed') {
+    return (
+      <Screen title={t('visits.title')}>
+        {visit.photoId !== undefined && (
+          <PhotoPreview photoId={visit.photoId} title={getDestination(visit.destinationId).name} />
+        )}
+        <ClosedSeasonBanner season={season} />
+        <VisitSummary visit={visit} />
+      </Screen>
+    );
+  }
+  return (
+    <VisitForm
+      key={visit.id}
+      title={t('visits.editTitle')}
+      initialDraft={createEditDraft(visit)}
+      original={visit}
+      renderActions={(disableDiscardGuard) => (
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t('visits.delete.action')}
+          onPress={() => confirmDeletion(visit, disableDiscardGuard)}
+          testID="visit-delete"
+        />
+      )}
+    />
+  );
 }

@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Visit } from '../../domain/records';
+import { clearTypedAmounts, type VisitDraft } from '../../domain/visits/visitDraft';
+import { useVisitForm } from '../../hooks/visits/useVisitForm';
+import { useVisitPhoto } from '../../hooks/visits/useVisitPhoto';
+import { Screen } from '../ui/Screen';
+import { AttendeeFields } from './AttendeeFields';
+import { CompanionField } from './CompanionField';
+import { DestinationStep } from './DestinationStep';
+import { ProductField } from './ProductField';
+import { VisitDateField } from './VisitDateField';
+import { VisitDestinationCard } from './VisitDestinationCard';
+import { VisitFormFooter } from './VisitFormFooter';
+import { VisitPhotoField } from './VisitPhotoField';
+import { VisitWarnings } from './VisitWarnings';
+
+interface VisitFormProps {
+  title: string;
+  initialDraft: VisitDraft;
+  /** The stored visit that the form edits. */
+  original?: Visit;
+  renderActions?: (disableDiscardGuard: () => void) => ReactNode;
+}
+
+export function VisitForm({ title, initialDraft, original, renderActions }: VisitFormProps) {
+  const { t } = useTranslation();
+  const form = useVisitForm(initialDraft, original);
+  const photo = useVisitPhoto(form);
+  const { draft, quote, updateDraft } = form;
+  const [isPickingDestination, setIsPickingDestination] = useState(false);
+  const [isMissingInputShown, setIsMissingInputShown] = useState(false);
+
+  function selectDestination(destinationId: string): void {
+    if (destinationId !== draft.destinationId)
+      updateDraft({ destinationId, productKey: null, attendees: clearTypedAmounts(draft) });
+    setIsPickingDestination(false);
+  }
+
+  if (isPickingDestination) {
+    return (
+      <DestinationStep onSelect={selectDestination} onBack={() => setIsPickingDestination(false)} />
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      actions={renderActions?.(form.disableDiscardGuard)}
+      footer={
+        <VisitFormFooter
+          form={form}
+          isPhotoPending={photo.isPending}
+          onMissingInput={() => setIsMissingInputShown(true)}
+        />
+      }
+      testID="visit-form"
+    >
+      <VisitDestinationCard
+        destination={quote.destination}
+        action={{ label: t('visits.form.change'), onPress: () => setIsPickingDestination(true) }}
+      />
+      <VisitDateField date={quote.date} onChange={(date) => updateDraft({ date })} />
+      <VisitWarnings quote={quote} />
+      <ProductField form={form} />
+      <AttendeeFields form={form} isMissingInputShown={isMissingInputShown} />
+      <CompanionField form={form} />
+      <VisitPhotoField form={form} photo={photo} />
+    </Screen>
+  );
+}
