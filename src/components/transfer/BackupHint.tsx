@@ -1,3 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { selectIsBackupHintDue, updateBackupStatus } from '../../store/transfer/backupStatus';
+import { Banner } from '../ui/Banner';
+
 export function BackupHint() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isDue = useAppSelector(selectIsBackupHintDue);
+  const [dismissHint] = useAsyncAction(() =>
+    dispatch(updateBackupStatus({ isHintDismissed: true })),
+  );
+  if (!isDue) return null;
+  return (
+    <Banner
+      icon="shield-checkmark"
+      title={t('data.hint.title')}
+      message={t('data.hint.message')}
+      actions={[{ label: t('data.backup.create'), onPress: () => navigation.navigate('Data') }]}
+      onDismiss={dismissHint}
+      testID="backup-hint"
+    />
+  );
 }

@@ -1,1 +1,10 @@
-export type FilePicker = object;
+import type { ByteSource } from '../../domain/transfer/ByteSource';
+
+export interface PickedFile extends ByteSource {
+  name: string;
+}
+
+export interface FilePicker {
+  /** Resolves with null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../ui/Banner';
+
+export function ImportErrorBanner({ message }: { message: string | undefined }) {
+  const { t } = useTranslation();
+  if (message === undefined) return null;
+  return (
+    <Banner tone="danger" title={t('data.import.failed')} message={message} testID="import-error" />
+  );
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { SCHEMA_VERSION, type StoredRecord } from '../records';
+import { liveRecordSchema, tombstoneSchema } from '../recordSchemas';
+import { ImportError } from './ImportError';
+import { assertRecordCount } from './importLimits';
+import { createTextChunks, type TextChunk } from './textChunks';
+
+const FORMAT_NAME = 'gipfelplus-backup';
+
+const headerSchema = z.looseObject({ format: z.literal(FORMAT_NAME) });
+
+/** One record per line. Device values such as settings and Pro are not records, so none can leak. */
+export function formatBackupJson(records: readonly StoredRecord[], exportedAt: Date): TextChunk[] {
+  return [
+    () =>
+      `{"format":"${FORMAT_NAME}","schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt.toISOString()}","records":[`,
+    ...createTextChunks(
+      records,
+      (batch, batchIndex) =>
+        (batchIndex > 0 ? ',' : '') + batch.map((record) => `\n${JSON.stringify(record)}`).join(),
+    ),
+    () => '\n]}\n',
+  ];
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ImportError('malformedJson');
+  }
+}
+
+function parseRecord(value: unknown, index: number): StoredRecord {
+  const isDeleted = typeof value === 'object' && value !== null && 'isDeleted' in value;
+  const result = (isDeleted ? tombstoneSchema : liveRecordSchema).safeParse(value);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  const path = issue?.code === 'unrecognized_keys' ? [...issue.path, issue.keys[0]] : issue?.path;
+  throw new ImportError('invalidRecord', {
+    position: index + 1,
+    field: path?.join('.').slice(0, 60) || 'kind',
+  });
+}
+
+/** Returns the validated records, or throws an `ImportError` for the first defect. */
+export function parseBackupJson(text: string): StoredRecord[] {
+  const header = headerSchema.safeParse(parseJson(text));
+  if (!header.success) throw new ImportError('notBackup');
+  const { schemaVersion, records } = header.data;
+  if (schemaVersion !== SCHEMA_VERSION) {
+    const isNewer = typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION;
+    throw new ImportError(isNewer ? 'newerSchema' : 'unknownSchema');
+  }
+  if (!Array.isArray(records)) throw new ImportError('notBackup');
+  assertRecordCount(records.length);
+  if (records.length === 0) throw new ImportError('empty');
+  return records.map(parseRecord);
+}

@@ -1,0 +1,12 @@
+import { MAX_IMPORT_BYTES, MAX_IMPORT_RECORD_COUNT } from '../inputLimits';
+import { ImportError } from './ImportError';
+
+export function assertImportSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_IMPORT_BYTES)
+    throw new ImportError('tooLarge', { limit: MAX_IMPORT_BYTES / 1024 ** 2 });
+}
+
+export function assertRecordCount(recordCount: number): void {
+  if (recordCount > MAX_IMPORT_RECORD_COUNT)
+    throw new ImportError('tooManyRecords', { limit: MAX_IMPORT_RECORD_COUNT });
+}

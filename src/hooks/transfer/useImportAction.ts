@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ImportError } from '../../domain/transfer/ImportError';
+import { useAsyncAction } from '../useAsyncAction';
+import { useErrorMessage } from '../useErrorHandler';
+
+/** Like `useAsyncAction`, but a failure stays on the screen, because its message says what to do. */
+export function useImportAction(action: () => Promise<void>) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [runAction, isRunning] = useAsyncAction(async () => {
+    setErrorMessage(undefined);
+    try {
+      await action();
+    } catch (error) {
+      setErrorMessage(
+        error instanceof ImportError
+          ? t(`data.fileErrors.${error.code}`, error.details)
+          : getErrorMessage(error),
+      );
+    }
+  });
+  return { runAction, isRunning, errorMessage };
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+
+import { selectBackupStatus } from '../../store/transfer/backupStatus';
+import { useAppSelector } from '../storeHooks';
+import { useFormatters } from '../useFormatters';
+
+export function useLastBackupText(): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { lastBackupDate } = useAppSelector(selectBackupStatus);
+  return lastBackupDate
+    ? t('data.backup.last', { date: formatDate(lastBackupDate) })
+    : t('data.backup.none');
+}
