@@ -19,6 +19,7 @@ export const pro = defineMessages({
         title: 'Detailed statistics',
         message: 'Progress, months and top destinations',
       },
+      renewal: { title: 'Renewal check', message: 'Whose pass is worth buying again' },
       designs: { title: 'All eight designs', message: 'Each in light and dark' },
       calendar: { title: 'Trip calendar', message: 'Your month at a glance' },
       notifications: { title: 'Notifications', message: 'Trip reminders and the daily tip' },
@@ -58,9 +59,10 @@ export const pro = defineMessages({
     feature: {
       family: { title: 'Familienprofile', message: 'Eigene Tarife und Ersparnis für alle' },
       statistics: { title: 'Ausführliche Statistik', message: 'Verlauf, Monate und Top-Ziele' },
+      renewal: { title: 'Verlängerungscheck', message: 'Für wen sich das Ticket wieder lohnt' },
       designs: { title: 'Alle acht Designs', message: 'Jedes in Hell und Dunkel' },
       calendar: { title: 'Ausflugskalender', message: 'Dein Monat auf einen Blick' },
-      notifications: { title: 'Benachrichtigungen', message: 'Am Ausflugstag und zum Tagestipp' },
+      notifications: { title: 'Mitteilungen', message: 'Am Ausflugstag und zum Tagestipp' },
       collages: { title: 'Fotocollagen', message: 'Die Saison mit deinen Bildern teilen' },
     },
     notice: {

@@ -1,5 +1,71 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import { ONBOARDING_STEPS } from '../../components/onboarding/onboardingSteps';
+import { StepProgress } from '../../components/onboarding/StepProgress';
+import { WelcomeView } from '../../components/onboarding/WelcomeView';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useOnboardingForm } from '../../hooks/profiles/useOnboardingForm';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 export function OnboardingScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const { form, submitForm } = useOnboardingForm();
+  // 0 is the welcome view.
+  const [stepNumber, setStepNumber] = useState(0);
+  const step = ONBOARDING_STEPS[stepNumber - 1];
+  const stepCount = ONBOARDING_STEPS.length;
+  const isLastStep = stepNumber === stepCount;
+
+  const [advanceStep, isAdvancing] = useAsyncAction(async () => {
+    if (isLastStep) await submitForm();
+    else if (await form.trigger(step?.fieldNames, { shouldFocus: true }))
+      setStepNumber(stepNumber + 1);
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || stepNumber === 0) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setStepNumber(stepNumber - 1);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stepNumber]),
+  );
+
+  if (!step) return <WelcomeView onStart={() => setStepNumber(1)} />;
+  return (
+    <Screen
+      key={step.key}
+      title={t('onboarding.step', { stepNumber, stepCount })}
+      actions={<StepProgress stepNumber={stepNumber} stepCount={stepCount} />}
+      onBack={() => setStepNumber(stepNumber - 1)}
+      footer={
+        <Button
+          label={t(isLastStep ? 'seasons.start' : 'common.continue')}
+          isLoading={isLastStep && isAdvancing}
+          onPress={advanceStep}
+          testID={isLastStep ? 'onboarding-finish' : `onboarding-${step.key}-continue`}
+        />
+      }
+      testID="onboarding-screen"
+    >
+      <Column gap="xxs">
+        <Text variant="title" role="heading" aria-level={2}>
+          {t(`onboarding.${step.key}.title`)}
+        </Text>
+        <Text color="textMuted">{t(`onboarding.${step.key}.message`)}</Text>
+      </Column>
+      <FormProvider {...form}>
+        <step.Content />
+      </FormProvider>
+    </Screen>
+  );
 }

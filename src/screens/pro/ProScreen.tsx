@@ -15,6 +15,7 @@ import { selectProUnlocked } from '../../store/pro/proState';
 const FEATURES = [
   { key: 'family', icon: 'people' },
   { key: 'statistics', icon: 'stats-chart' },
+  { key: 'renewal', icon: 'refresh-circle' },
   { key: 'designs', icon: 'color-palette' },
   { key: 'calendar', icon: 'calendar' },
   { key: 'notifications', icon: 'notifications' },

@@ -1,5 +1,71 @@
-import { Screen } from '../../components/ui/Screen';
+import { useTranslation } from 'react-i18next';
 
-export function SeasonReviewScreen() {
-  return <Screen title="SeasonReview">{null}</Screen>;
+import { RenewalCheckCard } from '../../components/insights/RenewalCheckCard';
+import { MissingSeasonView } from '../../components/seasons/MissingSeasonView';
+import { ReviewHighlights } from '../../components/seasons/ReviewHighlights';
+import { ReviewProfiles } from '../../components/seasons/ReviewProfiles';
+import { ReviewSummary } from '../../components/seasons/ReviewSummary';
+import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { useAppSelector } from '../../hooks/storeHooks';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { selectSuccessorSeason } from '../../store/seasons/seasonPhaseSelectors';
+import { selectLedger, selectSavings } from '../../store/selectors/ledgerSelectors';
+import { selectSeasonById } from '../../store/selectors/seasonSelectors';
+
+export function SeasonReviewScreen({ navigation, route }: RootScreenProps<'SeasonReview'>) {
+  const { t } = useTranslation();
+  const { seasonId } = route.params;
+  const season = useAppSelector((state) => selectSeasonById(state, seasonId));
+  const successor = useAppSelector((state) => season && selectSuccessorSeason(state, season));
+  const ledger = useAppSelector((state) => selectLedger(state, seasonId));
+  const savings = useAppSelector((state) => selectSavings(state, seasonId));
+  if (!season) return <MissingSeasonView />;
+
+  const isClosed = season.status === 'closed';
+  return (
+    <Screen
+      title={t('seasons.review.title')}
+      actions={
+        <Column>
+          <Badge label={t(isClosed ? 'seasons.review.archived' : 'seasons.review.interim')} />
+        </Column>
+      }
+      footer={
+        <>
+          <Button
+            label={t('seasons.createCard')}
+            icon="image"
+            onPress={() => navigation.navigate('SeasonCard', { seasonId })}
+            testID="review-create-card"
+          />
+          {isClosed && !successor && (
+            <Button
+              variant="plain"
+              isCompact
+              label={t('seasons.startNext')}
+              onPress={() => navigation.replace('SeasonCreate')}
+              testID="review-start-next"
+            />
+          )}
+        </>
+      }
+      testID="season-review"
+    >
+      <ReviewSummary
+        seasonLabel={season.label}
+        savings={savings}
+        destinationCount={ledger.byDestinationId.size}
+      />
+      <ReviewHighlights
+        ledger={ledger}
+        startDate={season.startDate}
+        breakEvenDate={savings.breakEvenDate}
+      />
+      <ReviewProfiles seasonId={seasonId} />
+      <RenewalCheckCard seasonId={seasonId} />
+    </Screen>
+  );
 }

@@ -5,7 +5,6 @@ import {
   isTombstone,
   type LiveRecord,
   type Season,
-  type StoredRecord,
   type Visit,
 } from '../../domain/records';
 import { RuleViolationError } from '../../domain/RuleViolationError';
@@ -19,6 +18,7 @@ import {
 } from '../selectors/profileSelectors';
 import { selectSeasons } from '../selectors/seasonSelectors';
 import type { RootState } from '../storeTypes';
+import { assertClosedSeasonsUnchanged } from './closedSeasonRules';
 import { applyTransitions } from './recordsReducer';
 
 export interface RuleExemptions {
@@ -26,46 +26,6 @@ export interface RuleExemptions {
   allowClosedSeasons?: boolean;
   /** For changes that restore or reassign existing data: Undo, a merge and a backup restore. */
   allowLockedProfiles?: boolean;
-}
-
-function findOwningSeason(
-  seasons: readonly Season[],
-  record: StoredRecord | undefined,
-): Season | undefined {
-  if (!isLiveRecord(record)) return undefined;
-  switch (record.kind) {
-    case 'visit':
-    case 'bonusUse':
-      return findSeasonByDate(seasons, record.date);
-    case 'seasonPass':
-    case 'fare':
-    case 'partnerBonus':
-      return seasons.find((season) => season.id === record.seasonId);
-    case 'season':
-      return seasons.find((season) => season.id === record.id);
-    default:
-      return undefined;
-  }
-}
-
-function isReopening(season: Season, next: StoredRecord): boolean {
-  return (
-    isLiveRecord(next) &&
-    next.kind === 'season' &&
-    next.status === 'active' &&
-    next.startDate === season.startDate &&
-    next.endDate === season.endDate &&
-    next.label === season.label
-  );
-}
-
-function assertSeasonOpen(state: RootState, { previous, next }: RecordTransition): void {
-  for (const record of [previous, next]) {
-    const season = findOwningSeason(selectSeasons(state), record);
-    if (season?.status === 'closed' && !isReopening(season, next)) {
-      throw new RuleViolationError('seasonClosed', { seasonLabel: season.label });
-    }
-  }
 }
 
 function assertSeasonRangeAllowed(
@@ -162,8 +122,8 @@ export function assertTransitionsAllowed(
   { allowClosedSeasons, allowLockedProfiles }: RuleExemptions,
 ): void {
   const nextState = { ...state, records: applyTransitions(state.records, transitions) };
+  if (!allowClosedSeasons) assertClosedSeasonsUnchanged(state, nextState, transitions);
   for (const transition of transitions) {
-    if (!allowClosedSeasons) assertSeasonOpen(state, transition);
     const { next } = transition;
     if (isTombstone(next)) continue;
     const previous = isLiveRecord(transition.previous) ? transition.previous : undefined;

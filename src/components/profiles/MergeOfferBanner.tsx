@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ProfilePair } from '../../domain/household/profileMerge';
+import { useProfileOperations } from '../../hooks/profiles/useProfileOperations';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { dismissMergeOffer, selectMergeOffer } from '../../store/profiles/profileNotices';
+import { Banner } from '../ui/Banner';
+
+/** Offers to merge two profiles with the same name. */
+export function MergeOfferBanner() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const offeredPair = useAppSelector(selectMergeOffer);
+  const [mergePair] = useAsyncAction(useProfileOperations().requestMerge);
+  const [dismissPair] = useAsyncAction((pair: ProfilePair) => dispatch(dismissMergeOffer(pair)));
+  if (!offeredPair) return null;
+  return (
+    <Banner
+      icon="git-merge-outline"
+      title={t('profiles.mergeOffer.title', { name: offeredPair.primary.name })}
+      message={t('profiles.mergeOffer.message')}
+      actions={[
+        {
+          label: t('profiles.merge.confirm'),
+          onPress: () => mergePair(offeredPair),
+          testID: 'profile-merge-accept',
+        },
+        { label: t('profiles.mergeOffer.dismiss'), onPress: () => dismissPair(offeredPair) },
+      ]}
+      testID="profile-merge-offer"
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/tokens';
+import type { Savings } from '../../domain/savings';
+import { useFormatters } from '../../hooks/useFormatters';
+import { HeroPanel } from '../designs/HeroPanel';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+interface ReviewSummaryProps {
+  seasonLabel: string;
+  savings: Savings;
+  destinationCount: number;
+}
+
+export function ReviewSummary({ seasonLabel, savings, destinationCount }: ReviewSummaryProps) {
+  const { t } = useTranslation();
+  const { formatAmount, formatNumber, formatSignedPercent } = useFormatters();
+  const { savedAmountCents, passPriceCents, visitCount, roiPercent, hasPass } = savings;
+  const balanceCents = savedAmountCents - passPriceCents;
+  const figures = [
+    { key: 'visits', valueText: formatNumber(visitCount) },
+    { key: 'destinations', valueText: formatNumber(destinationCount) },
+    {
+      key: 'roi',
+      valueText: roiPercent === null ? t('common.notApplicable') : formatSignedPercent(roiPercent),
+    },
+  ] as const;
+  return (
+    <Column>
+      <HeroPanel style={styles.hero}>
+        <View>
+          <Text variant="captionStrong" color="onHero">
+            {t('seasons.review.saved', { label: seasonLabel })}
+          </Text>
+          <Text
+            variant="display"
+            color="onHero"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            testID="review-saved-total"
+          >
+            {formatAmount(savedAmountCents)}
+          </Text>
+        </View>
+        <Text variant="bodyStrong" color="onHero" testID="review-balance">
+          {hasPass
+            ? t(balanceCents < 0 ? 'seasons.review.shortfall' : 'seasons.review.surplus', {
+                amount: formatAmount(Math.abs(balanceCents)),
+                price: formatAmount(passPriceCents),
+              })
+            : t('home.noPass')}
+        </Text>
+      </HeroPanel>
+      <Card style={styles.figures}>
+        {figures.map(({ key, valueText }) => (
+          <Column key={key} accessible gap="none" align="center">
+            <Text variant="figure" testID={`review-${key}`}>
+              {valueText}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t(`seasons.review.${key}`)}
+            </Text>
+          </Column>
+        ))}
+      </Card>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { minHeight: 236 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,5 @@
+import { ProfileForm } from '../../components/profiles/ProfileForm';
+
+export function ProfileCreateScreen() {
+  return <ProfileForm />;
+}
