@@ -8,6 +8,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { EmptyState } from '../ui/EmptyState';
 import { CategorySection } from './CategorySection';
+import { DetailSections } from './DetailSections';
 import type { StatisticsScope } from './statisticsScope';
 import { SummaryCard } from './SummaryCard';
 
@@ -28,13 +29,18 @@ const Sections = memo(function Sections(props: Omit<StatisticsScope, 'savings'>)
           icon="stats-chart"
           title={t('statistics.emptyTitle')}
           message={t('statistics.emptyMessage')}
-          action={{
-            label: t('home.addVisit'),
-            icon: 'add',
-            onPress: () => navigation.navigate('VisitCreate'),
-          }}
+          action={
+            scope.season.status === 'active'
+              ? {
+                  label: t('home.addVisit'),
+                  icon: 'add',
+                  onPress: () => navigation.navigate('VisitCreate'),
+                }
+              : undefined
+          }
         />
       )}
+      <DetailSections {...scope} />
     </>
   );
 });
