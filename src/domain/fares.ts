@@ -38,6 +38,18 @@ export function listCatalogFares(
   );
 }
 
+/** A copy keeps the provenance of the catalog fare; the user's own amount keeps only its link. */
+function createOverridingFare(
+  { kind, updatedAt, copiedFromSeason, ...fields }: FareRecord,
+  source: ItemSource,
+  catalogFare: Fare | undefined,
+): Fare {
+  if (source === 'user') return { ...fields, source, sourceUrl: catalogFare?.sourceUrl };
+  const catalogPriceSeason =
+    catalogFare?.amountCents === fields.amountCents ? catalogFare.priceSeason : undefined;
+  return { ...catalogFare, ...fields, source, priceSeason: catalogPriceSeason ?? copiedFromSeason };
+}
+
 /** Returns the fares of a destination in a season; see `applySeasonOverrides` for the precedence. */
 export function resolveFares(
   catalogMatch: CatalogMatch,
@@ -50,10 +62,6 @@ export function resolveFares(
     isExactCatalog: catalogMatch.isExact,
     table,
     isInScope: (record) => record.seasonId === seasonId && record.destinationId === destinationId,
-    createItem: ({ kind, updatedAt, copiedFromSeason, ...fields }, source) => ({
-      ...fields,
-      source,
-      priceSeason: copiedFromSeason,
-    }),
+    createItem: createOverridingFare,
   });
 }

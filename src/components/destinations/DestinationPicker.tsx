@@ -1,49 +1,71 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../config/tokens';
-import { createTextSearch } from '../../domain/textSearch';
+import { sizes, spacing } from '../../config/tokens';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { selectVisibleDestinations } from '../../store/selectors/destinationSelectors';
-import { ListRow } from '../ui/ListRow';
-import { SearchField } from '../ui/SearchField';
-import { CategoryTile } from './CategoryTile';
+import { selectRecentDestinations } from '../../store/destinations/exploreSelectors';
+import { Button } from '../ui/Button';
+import { HorizontalScroller } from '../ui/Chip';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { DestinationCreateSheet } from './DestinationCreateSheet';
+import { DestinationList } from './DestinationList';
+
+interface DestinationPickerProps {
+  onSelect: (destinationId: string) => void;
+}
+
+function RecentDestinations({ onSelect }: DestinationPickerProps) {
+  const { t } = useTranslation();
+  const destinations = useAppSelector(selectRecentDestinations);
+  if (destinations.length === 0) return null;
+  return (
+    <Column gap="xs" style={styles.recent}>
+      <Text variant="captionStrong" color="textMuted" role="heading" aria-level={2}>
+        {t('destinations.recent')}
+      </Text>
+      <HorizontalScroller>
+        {destinations.map(({ id, name }) => (
+          <Button
+            key={id}
+            variant="secondary"
+            isCompact
+            icon="time-outline"
+            label={name}
+            onPress={() => onSelect(id)}
+            testID="destination-recent"
+          />
+        ))}
+      </HorizontalScroller>
+    </Column>
+  );
+}
 
 /** Fills a `Screen` with `isScrollable={false}`. */
-export function DestinationPicker({ onSelect }: { onSelect: (destinationId: string) => void }) {
-  const { t } = useTranslation();
-  const destinations = useAppSelector(selectVisibleDestinations);
-  const searchDestinations = useMemo(
-    () => createTextSearch(destinations, ({ name, town }) => `${name} ${town ?? ''}`),
-    [destinations],
-  );
-  const [query, setQuery] = useState('');
+export function DestinationPicker({ onSelect }: DestinationPickerProps) {
+  const [newName, setNewName] = useState<string>();
   return (
     <>
-      <View style={{ padding: sizes.screenMargin }}>
-        <SearchField
-          label={t('common.segments.Destinations')}
-          value={query}
-          onChangeText={setQuery}
-          testID="destination-search"
-        />
-      </View>
-      <FlashList
-        key={query}
-        data={searchDestinations(query)}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => (
-          <ListRow
-            title={item.name}
-            subtitle={item.town}
-            leading={<CategoryTile category={item.category} />}
-            onPress={() => onSelect(item.id)}
-            testID="destination-row"
-          />
-        )}
+      <DestinationList
+        onSelect={onSelect}
+        onCreate={setNewName}
+        header={<RecentDestinations onSelect={onSelect} />}
       />
+      {newName !== undefined && (
+        <DestinationCreateSheet
+          initialName={newName}
+          onClose={() => setNewName(undefined)}
+          onSaved={(destinationId) => {
+            setNewName(undefined);
+            onSelect(destinationId);
+          }}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  recent: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs },
+});

@@ -1,5 +1,6 @@
 import type { CatalogMatch } from '../catalog';
 import type { LocalizedText } from '../enums';
+import { createSaveChange, type RecordChange } from '../recordChanges';
 import { getSeasonScopedId } from '../recordIds';
 import type { PartnerBonusRecord, RecordTable } from '../records';
 import { applySeasonOverrides, type ItemSource } from '../seasonOverrides';
@@ -17,7 +18,7 @@ export interface PartnerBonus extends Omit<
   sourceUrl?: string;
 }
 
-function listCatalogBonuses(
+export function listCatalogBonuses(
   { catalogSeason, isExact }: CatalogMatch,
   seasonId: string,
 ): PartnerBonus[] {
@@ -56,5 +57,19 @@ export function resolvePartnerBonuses(
       termsSeason: copiedFromSeason,
       sourceUrl: catalogBonus?.sourceUrl,
     }),
+  });
+}
+
+/** Replaces the user's edit or tombstone with a copy of `catalogBonus`, which the catalog outranks. */
+export function createBonusResetChange(
+  catalogBonus: PartnerBonus,
+  catalogSeasonLabel: string,
+): RecordChange {
+  const { source, termsSeason, sourceUrl, description, ...fields } = catalogBonus;
+  return createSaveChange({
+    ...fields,
+    kind: 'partnerBonus',
+    description: description.de,
+    copiedFromSeason: catalogSeasonLabel,
   });
 }

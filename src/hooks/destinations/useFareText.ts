@@ -18,9 +18,9 @@ export function useFareText(): FareText {
       product === 'custom'
         ? (label ?? t('destinations.fare.unnamed'))
         : t(`common.product.${product}`),
-    getFareHints: ({ source, priceSeason, isApproximate, note }) =>
+    getFareHints: ({ source, sourceUrl, priceSeason, isApproximate, note }) =>
       [
-        source === 'catalog' && t('destinations.fare.guidePrice'),
+        source !== 'user' && sourceUrl !== undefined && t('destinations.fare.guidePrice'),
         priceSeason && t('destinations.fare.priceSeason', { label: priceSeason }),
         isApproximate && t('destinations.fare.approximate'),
         note?.[language],

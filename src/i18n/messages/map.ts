@@ -3,9 +3,8 @@ import { defineMessages } from '../defineMessages';
 export const map = defineMessages({
   en: {
     label: 'Map of destinations',
-    showList: 'Show as list',
     showMyLocation: 'Show my location',
-    showRegion: 'Show the whole region',
+    showRegion: 'Centre on the region',
     sharedPosition: '{{count}} destinations here',
     coordinateCredit: 'Coordinates © OpenStreetMap contributors',
     fallback: {
@@ -19,8 +18,7 @@ export const map = defineMessages({
       unavailable: 'Your location could not be found. Check that location services are on.',
     },
     position: {
-      label: 'Position',
-      empty: 'No position',
+      label: 'Position (optional)',
       hint: 'Without a position there is no pin, route or forecast.',
       choose: 'Choose on map',
       useCurrent: 'My location',
@@ -32,9 +30,8 @@ export const map = defineMessages({
   },
   de: {
     label: 'Karte der Ziele',
-    showList: 'Als Liste anzeigen',
     showMyLocation: 'Meinen Standort anzeigen',
-    showRegion: 'Ganze Region anzeigen',
+    showRegion: 'Auf die Region zentrieren',
     sharedPosition: '{{count}} Ziele an diesem Ort',
     coordinateCredit: 'Koordinaten © OpenStreetMap-Mitwirkende',
     fallback: {
@@ -49,8 +46,7 @@ export const map = defineMessages({
       unavailable: 'Dein Standort wurde nicht gefunden. Prüfe, ob die Ortung eingeschaltet ist.',
     },
     position: {
-      label: 'Position',
-      empty: 'Keine Position',
+      label: 'Position (optional)',
       hint: 'Ohne Position gibt es keinen Pin, keine Route und keine Wettervorhersage.',
       choose: 'Auf Karte wählen',
       useCurrent: 'Mein Standort',

@@ -1,0 +1,128 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { spacing } from '../../config/tokens';
+import { sortByDistance } from '../../domain/explore/distance';
+import { createTextSearch } from '../../domain/textSearch';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { useDestinationFilter } from '../../hooks/destinations/useDestinationFilter';
+import { useUserPosition } from '../../hooks/destinations/useUserPosition';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { Chip } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { DestinationRow } from './DestinationRow';
+import { FilterChips } from './FilterChips';
+import { ListControls } from './ListControls';
+import { NoSearchResults } from './NoSearchResults';
+
+interface DestinationListProps {
+  onSelect: (destinationId: string) => void;
+  /** Receives the search text as the name of the new destination. */
+  onCreate: (name: string) => void;
+  /** Scrolls above the rows while no search or filter is active. */
+  header?: ReactElement;
+  /** Adds the add button and the filter for hidden destinations. */
+  canManage?: boolean;
+}
+
+/** Nearest first when location is allowed, otherwise in German alphabetical order. */
+export function DestinationList({ onSelect, onCreate, header, canManage }: DestinationListProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paddingBottom = useBottomInset();
+  const [query, setQuery] = useState('');
+  const [prefersAlphabetical, setPrefersAlphabetical] = useState(false);
+  const { position, requestPosition } = useUserPosition();
+  const { destinations, selection } = useDestinationFilter(canManage);
+  const origin = prefersAlphabetical ? undefined : position;
+  const searchText = query.trim();
+  const isFiltered = selection.filter !== 'all';
+
+  const searchDestinations = useMemo(
+    () =>
+      createTextSearch(
+        sortByDistance(destinations, origin),
+        ({ name, town }) => `${name} ${town ?? ''}`,
+      ),
+    [destinations, origin],
+  );
+  const matches = useMemo(() => searchDestinations(searchText), [searchDestinations, searchText]);
+  const [toggleOrder, isLocating] = useAsyncAction(async () => {
+    setPrefersAlphabetical(origin !== undefined);
+    if (!position) await requestPosition();
+  });
+  const createDestination = () => onCreate(searchText);
+  function selectDestination(destinationId: string) {
+    Keyboard.dismiss();
+    onSelect(destinationId);
+  }
+
+  return (
+    <>
+      <ListControls
+        search={{
+          label: t('destinations.search'),
+          value: query,
+          onChangeText: setQuery,
+          testID: 'destination-search',
+        }}
+        addAction={
+          canManage
+            ? {
+                label: t('destinations.add'),
+                onPress: createDestination,
+                testID: 'destination-add',
+              }
+            : undefined
+        }
+      >
+        <Chip
+          role="checkbox"
+          icon="navigate"
+          label={t(isLocating ? 'destinations.locating' : 'destinations.nearMe')}
+          isSelected={origin !== undefined}
+          onPress={toggleOrder}
+          testID="destination-near-me"
+        />
+        <View style={styles.divider} />
+        <FilterChips {...selection} />
+      </ListControls>
+      <FlashList
+        // A new result starts at the top, with its rows in reading order instead of recycling order.
+        key={`${selection.filter}/${origin !== undefined}/${searchText}`}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <DestinationRow destination={item} origin={origin} onSelect={selectDestination} />
+        )}
+        ListHeaderComponent={searchText === '' && !isFiltered ? header : null}
+        ListEmptyComponent={
+          searchText === '' ? (
+            <EmptyState
+              icon="eye-off-outline"
+              title={t('destinations.allHidden.title')}
+              message={t('destinations.allHidden.message')}
+              action={{ label: t('destinations.add'), onPress: createDestination }}
+            />
+          ) : (
+            <NoSearchResults
+              searchText={searchText}
+              onCreate={createDestination}
+              onClearFilter={isFiltered ? () => selection.setFilter('all') : undefined}
+            />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  divider: { width: 1, marginVertical: spacing.xs, backgroundColor: colors.border },
+}));

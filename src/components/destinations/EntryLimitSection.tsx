@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Destination } from '../../domain/destinations';
+import { countRemainingEntries } from '../../domain/entryLimits';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectCurrentLedger } from '../../store/destinations/exploreSelectors';
+import { Section } from '../ui/Section';
+import { RemainingCountList } from './RemainingCountList';
+
+export function EntryLimitSection({ destination }: { destination: Destination }) {
+  const { t } = useTranslation();
+  const ledger = useAppSelector(selectCurrentLedger);
+  const limit = destination.entryLimitPerSeason;
+  if (limit === undefined) return null;
+  return (
+    <Section title={t('destinations.entries')}>
+      <RemainingCountList
+        limit={limit}
+        countRemaining={(profileId) =>
+          countRemainingEntries(ledger, destination, profileId) ?? limit
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+
+/** Shown for an unknown id in a link, and after another device deleted the open record. */
+export function MissingItemScreen({ area }: { area: 'destinations' | 'discounts' }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t(`${area}.title`)}>
+      <EmptyState
+        icon="trail-sign-outline"
+        title={t(`${area}.missing`)}
+        message={t('destinations.missingHint')}
+        action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { DestinationForm } from '../../components/destinations/DestinationForm';
+import { MissingItemScreen } from '../../components/destinations/MissingItemScreen';
+import { useAppSelector } from '../../hooks/storeHooks';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { selectDestination } from '../../store/selectors/destinationSelectors';
+
+export function DestinationCreateScreen({
+  route,
+  navigation,
+}: RootScreenProps<'DestinationCreate'>) {
+  return (
+    <DestinationForm
+      initialName={route.params?.name}
+      onSaved={(destinationId) => navigation.replace('DestinationDetail', { destinationId })}
+    />
+  );
+}
+
+export function DestinationEditScreen({ route, navigation }: RootScreenProps<'DestinationEdit'>) {
+  const destination = useAppSelector((state) =>
+    selectDestination(state, route.params.destinationId),
+  );
+  if (!destination) return <MissingItemScreen area="destinations" />;
+  return (
+    <DestinationForm
+      key={destination.id}
+      destination={destination}
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
