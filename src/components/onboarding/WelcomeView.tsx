@@ -50,7 +50,14 @@ export function WelcomeView({ onStart }: { onStart: () => void }) {
       }
       testID="onboarding-screen"
     >
-      <HeroPanel style={{ minHeight: safeHeight * HERO_HEIGHT_RATIO }}>
+      <HeroPanel
+        style={{ minHeight: safeHeight * HERO_HEIGHT_RATIO }}
+        footer={
+          <Text variant="captionStrong" color="onHero">
+            {t('onboarding.tagline')}
+          </Text>
+        }
+      >
         <Column gap="lg">
           <Row gap="xs">
             <Logo size={40} />
@@ -62,9 +69,6 @@ export function WelcomeView({ onStart }: { onStart: () => void }) {
             {t('onboarding.headline')}
           </Text>
         </Column>
-        <Text variant="captionStrong" color="onHero">
-          {t('onboarding.tagline')}
-        </Text>
       </HeroPanel>
       <Column gap="md" style={styles.benefits}>
         {BENEFITS.map(({ key, icon }) => (

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { OnboardingFormInput } from '../../domain/household/householdFormSchemas';
 import { DesignPicker } from '../designs/DesignPicker';
+import { HeroPanel } from '../designs/HeroPanel';
 import { FormTextField } from '../forms/FormTextField';
 import { PassFields } from '../profiles/PassFields';
 import { SeasonSettingsFields } from '../seasons/SeasonSettingsFields';
 import { AppearanceFields } from '../settings/AppearanceFields';
-import { Banner } from '../ui/Banner';
 import { Field } from '../ui/Field';
+import { Text } from '../ui/Text';
 
 function AppearanceStep() {
   const { t } = useTranslation();
@@ -43,10 +44,21 @@ function ProfileStep() {
 
 function SeasonStep() {
   const { t } = useTranslation();
+  const name = useFormContext<OnboardingFormInput>().getValues('name').trim();
   return (
     <>
       <SeasonSettingsFields />
-      <Banner title={t('onboarding.disclaimerTitle')} message={t('common.disclaimer')} />
+      <HeroPanel
+        footer={
+          <Text variant="bodyStrong" color="onHero">
+            {t('onboarding.ready')}
+          </Text>
+        }
+      >
+        <Text variant="heading" color="onHero">
+          {t('onboarding.greeting', { name })}
+        </Text>
+      </HeroPanel>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import type { Savings } from '../../domain/savings';
@@ -30,28 +30,29 @@ export function ReviewSummary({ seasonLabel, savings, destinationCount }: Review
   ] as const;
   return (
     <Column>
-      <HeroPanel style={styles.hero}>
-        <View>
-          <Text variant="captionStrong" color="onHero">
-            {t('seasons.review.saved', { label: seasonLabel })}
+      <HeroPanel
+        footer={
+          <Text variant="bodyStrong" color="onHero" testID="review-balance">
+            {hasPass
+              ? t(balanceCents < 0 ? 'seasons.review.shortfall' : 'seasons.review.surplus', {
+                  amount: formatAmount(Math.abs(balanceCents)),
+                  price: formatAmount(passPriceCents),
+                })
+              : t('home.noPass')}
           </Text>
-          <Text
-            variant="display"
-            color="onHero"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            testID="review-saved-total"
-          >
-            {formatAmount(savedAmountCents)}
-          </Text>
-        </View>
-        <Text variant="bodyStrong" color="onHero" testID="review-balance">
-          {hasPass
-            ? t(balanceCents < 0 ? 'seasons.review.shortfall' : 'seasons.review.surplus', {
-                amount: formatAmount(Math.abs(balanceCents)),
-                price: formatAmount(passPriceCents),
-              })
-            : t('home.noPass')}
+        }
+      >
+        <Text variant="captionStrong" color="onHero">
+          {t('seasons.review.saved', { label: seasonLabel })}
+        </Text>
+        <Text
+          variant="display"
+          color="onHero"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          testID="review-saved-total"
+        >
+          {formatAmount(savedAmountCents)}
         </Text>
       </HeroPanel>
       <Card style={styles.figures}>
@@ -71,7 +72,6 @@ export function ReviewSummary({ seasonLabel, savings, destinationCount }: Review
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 236 },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

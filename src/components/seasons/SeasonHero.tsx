@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { countDaysBetween } from '../../domain/isoDate';
@@ -21,30 +20,33 @@ export function SeasonHero({ season }: { season: Season }) {
   const phase = useAppSelector((state) => selectSeasonPhase(state, season));
   const { label, startDate, endDate } = season;
   return (
-    <HeroPanel>
-      <View>
-        <Text variant="title" color="onHero">
-          {label}
-        </Text>
-        <Text variant="captionStrong" color="onHero">
-          {formatDate(startDate)} – {formatDate(endDate)}
-        </Text>
-      </View>
-      <Column gap="xs">
-        {phase === 'running' && (
-          <ProgressBar
-            ratio={countDaysBetween(startDate, today) / (countDaysBetween(startDate, endDate) + 1)}
-            label={t('seasons.progress')}
-            fillColor={colors.onHero}
-            trackColor={`${colors.onHero}38`}
-          />
-        )}
-        <Text variant="bodyStrong" color="onHero" testID="season-status">
-          {phase === 'running'
-            ? t('seasons.daysLeft', { count: countDaysBetween(today, endDate) + 1 })
-            : t(`seasons.phase.${phase}`)}
-        </Text>
-      </Column>
+    <HeroPanel
+      footer={
+        <Column gap="xs">
+          {phase === 'running' && (
+            <ProgressBar
+              ratio={
+                countDaysBetween(startDate, today) / (countDaysBetween(startDate, endDate) + 1)
+              }
+              label={t('seasons.progress')}
+              fillColor={colors.onHero}
+              trackColor={`${colors.onHero}38`}
+            />
+          )}
+          <Text variant="bodyStrong" color="onHero" testID="season-status">
+            {phase === 'running'
+              ? t('seasons.daysLeft', { count: countDaysBetween(today, endDate) + 1 })
+              : t(`seasons.phase.${phase}`)}
+          </Text>
+        </Column>
+      }
+    >
+      <Text variant="title" color="onHero">
+        {label}
+      </Text>
+      <Text variant="captionStrong" color="onHero">
+        {formatDate(startDate)} – {formatDate(endDate)}
+      </Text>
     </HeroPanel>
   );
 }

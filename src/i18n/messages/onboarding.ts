@@ -28,7 +28,8 @@ export const onboarding = defineMessages({
       title: 'Your season',
       message: 'The pass runs from October to September. Change the dates if yours differs.',
     },
-    disclaimerTitle: 'Good to know',
+    greeting: 'Welcome, {{name}}!',
+    ready: 'Your first visit is waiting.',
   },
   de: {
     headline: 'Sieh, wann sich dein Ticket rentiert.',
@@ -61,6 +62,7 @@ export const onboarding = defineMessages({
       message:
         'Das Ticket gilt von Oktober bis September. Ändere den Zeitraum, falls deiner abweicht.',
     },
-    disclaimerTitle: 'Gut zu wissen',
+    greeting: 'Griaß di, {{name}}!',
+    ready: 'Dein erster Besuch wartet.',
   },
 });

@@ -48,12 +48,19 @@ export function OnboardingScreen() {
       actions={<StepProgress stepNumber={stepNumber} stepCount={stepCount} />}
       onBack={() => setStepNumber(stepNumber - 1)}
       footer={
-        <Button
-          label={t(isLastStep ? 'seasons.start' : 'common.continue')}
-          isLoading={isLastStep && isAdvancing}
-          onPress={advanceStep}
-          testID={isLastStep ? 'onboarding-finish' : `onboarding-${step.key}-continue`}
-        />
+        <>
+          {isLastStep && (
+            <Text variant="footnote" color="textMuted">
+              {t('common.disclaimer')}
+            </Text>
+          )}
+          <Button
+            label={t(isLastStep ? 'seasons.start' : 'common.continue')}
+            isLoading={isLastStep && isAdvancing}
+            onPress={advanceStep}
+            testID={isLastStep ? 'onboarding-finish' : `onboarding-${step.key}-continue`}
+          />
+        </>
       }
       testID="onboarding-screen"
     >

@@ -40,12 +40,15 @@ export function ProScreen({ navigation }: RootScreenProps<'Pro'>) {
       footer={<ProPurchaseActions proUnlocked={proUnlocked} onUnlock={handleUnlock} />}
       testID="pro-screen"
     >
-      <HeroPanel>
+      <HeroPanel
+        footer={
+          <Text variant="bodyStrong" color="onHero">
+            {t(`pro.${status}.message`)}
+          </Text>
+        }
+      >
         <Text variant="title" color="onHero" testID="pro-status">
           {t(`pro.${status}.title`)}
-        </Text>
-        <Text variant="bodyStrong" color="onHero">
-          {t(`pro.${status}.message`)}
         </Text>
       </HeroPanel>
       <ListGroup>
