@@ -1,21 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TICKET_TYPES } from '../../domain/enums';
+import { profileFormSchema } from '../../domain/household/householdFormSchemas';
 import type { ProfileRenewal } from '../../domain/insights/renewal';
-import { renewalFormSchema } from '../../domain/insights/renewalFormSchema';
+import { addCalendarDays } from '../../domain/isoDate';
 import type { Season } from '../../domain/records';
+import { getPassYearRange } from '../../domain/seasons';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { setRenewalPass } from '../../store/insights/insightState';
-import { FormTextField } from '../forms/FormTextField';
-import { AmountField } from '../ui/AmountField';
+import { PassFields } from '../profiles/PassFields';
 import { Button } from '../ui/Button';
-import { SelectField } from '../ui/SelectField';
 import { Sheet } from '../ui/Sheet';
+
+const formSchema = profileFormSchema.pick({ passes: true });
 
 interface RenewalPassSheetProps {
   season: Season;
@@ -25,29 +26,28 @@ interface RenewalPassSheetProps {
 
 /** Edits the pass that the renewal check assumes; no record changes. */
 export function RenewalPassSheet({ season, renewal, onClose }: RenewalPassSheetProps) {
+  const { profile, ticketType, priceCents } = renewal;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatAmountInput } = useFormatters();
   const confirmDiscard = useDiscardConfirmation();
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
-    resolver: zodResolver(renewalFormSchema),
-    defaultValues: { ticketType: renewal.ticketType, price: formatAmountInput(renewal.priceCents) },
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      passes: [
+        {
+          targetId: profile.id,
+          hasPass: true,
+          ticketType,
+          priceText: formatAmountInput(priceCents),
+        },
+      ],
+    },
   });
-  const {
-    field: { value: ticketType, onChange: setTicketType },
-  } = useController({ control, name: 'ticketType' });
+  const { isDirty } = form.formState;
   const [savePass, isSaving] = useAsyncAction(
-    handleSubmit(async (values) => {
-      await dispatch(
-        setRenewalPass(season.id, renewal.profile.id, {
-          ticketType: values.ticketType,
-          priceCents: values.price,
-        }),
-      );
+    form.handleSubmit(async ({ passes: [pass] }) => {
+      if (pass?.terms) await dispatch(setRenewalPass(season.id, profile.id, pass.terms));
       onClose();
     }),
   );
@@ -56,7 +56,7 @@ export function RenewalPassSheet({ season, renewal, onClose }: RenewalPassSheetP
   });
   return (
     <Sheet
-      title={t('insights.renewal.edit', { name: renewal.profile.name })}
+      title={t('insights.renewal.edit', { name: profile.name })}
       onClose={requestClose}
       footer={
         <Button
@@ -67,18 +67,9 @@ export function RenewalPassSheet({ season, renewal, onClose }: RenewalPassSheetP
         />
       }
     >
-      <SelectField
-        label={t('common.ticket')}
-        value={ticketType}
-        options={TICKET_TYPES.map((value) => ({ value, label: t(`common.ticketType.${value}`) }))}
-        onChange={setTicketType}
-      />
-      <FormTextField
-        as={AmountField}
-        control={control}
-        name="price"
-        label={t('insights.renewal.price')}
-      />
+      <FormProvider {...form}>
+        <PassFields index={0} seasonRange={getPassYearRange(addCalendarDays(season.endDate, 1))} />
+      </FormProvider>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '../../data/catalog';
 import type { PartyContext } from '../../domain/insights/partyContext';
@@ -88,15 +88,17 @@ export function SuggestionSection() {
     <Section
       title={t('insights.suggestions.title')}
       action={
-        <SegmentedControl
-          label={t('common.date')}
-          value={day}
-          options={[
-            { value: 'today', label: t('common.today') },
-            { value: 'weekend', label: t('insights.suggestions.weekend') },
-          ]}
-          onChange={setDay}
-        />
+        <View style={styles.dayControl}>
+          <SegmentedControl
+            label={t('common.date')}
+            value={day}
+            options={[
+              { value: 'today', label: t('common.today') },
+              { value: 'weekend', label: t('insights.suggestions.weekend') },
+            ]}
+            onChange={setDay}
+          />
+        </View>
       }
       testID="suggestions"
     >
@@ -104,3 +106,5 @@ export function SuggestionSection() {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ dayControl: { minWidth: 184 } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
@@ -12,7 +13,7 @@ import type { StatisticsScope } from './statisticsScope';
 import { TopDestinationSection } from './TopDestinationSection';
 
 /** Mounted after the first frame, so that evaluating the chart library does not delay the figures. */
-export function DetailSections(scope: StatisticsScope) {
+export const DetailSections = memo(function DetailSections(scope: StatisticsScope) {
   const { t } = useTranslation();
   const { isLocked } = useProGate();
   if (!useIsFirstFramePainted()) return null;
@@ -31,4 +32,4 @@ export function DetailSections(scope: StatisticsScope) {
       <CoverageSection {...scope} />
     </>
   );
-}
+});

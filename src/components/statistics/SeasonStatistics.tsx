@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { calculateSavings } from '../../domain/savings';
@@ -12,12 +12,12 @@ import { DetailSections } from './DetailSections';
 import type { StatisticsScope } from './statisticsScope';
 import { SummaryCard } from './SummaryCard';
 
-const Sections = memo(function Sections(props: Omit<StatisticsScope, 'savings'>) {
+const BasicSections = memo(function BasicSections(scope: StatisticsScope) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scope = {
-    ...props,
-    savings: calculateSavings(props.ledger, props.seasonPasses, props.profileId),
+  const addVisitAction = {
+    label: t('home.addVisit'),
+    onPress: () => navigation.navigate('VisitCreate'),
   };
   return (
     <>
@@ -29,29 +29,35 @@ const Sections = memo(function Sections(props: Omit<StatisticsScope, 'savings'>)
           icon="stats-chart"
           title={t('statistics.emptyTitle')}
           message={t('statistics.emptyMessage')}
-          action={
-            scope.season.status === 'active'
-              ? {
-                  label: t('home.addVisit'),
-                  icon: 'add',
-                  onPress: () => navigation.navigate('VisitCreate'),
-                }
-              : undefined
-          }
+          action={scope.season.status === 'active' ? addVisitAction : undefined}
         />
       )}
-      <DetailSections {...scope} />
     </>
   );
 });
 
+/** After a change of season or profile, the figures update at once and the charts in the background. */
 export function SeasonStatistics({
   season,
   profileId,
 }: Pick<StatisticsScope, 'season' | 'profileId'>) {
   const ledger = useDeferredLedger(season.id);
   const seasonPasses = useAppSelector((state) => selectSeasonPasses(state, season.id));
+  const scope = useMemo(
+    () => ({
+      season,
+      profileId,
+      ledger,
+      seasonPasses,
+      savings: calculateSavings(ledger, seasonPasses, profileId),
+    }),
+    [season, profileId, ledger, seasonPasses],
+  );
+  const deferredScope = useDeferredValue(scope);
   return (
-    <Sections season={season} profileId={profileId} ledger={ledger} seasonPasses={seasonPasses} />
+    <>
+      <BasicSections {...scope} />
+      <DetailSections {...deferredScope} />
+    </>
   );
 }

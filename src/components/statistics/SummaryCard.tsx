@@ -6,10 +6,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { DiscountFigure } from './DiscountFigure';
 import { FigureTile } from './FigureTile';
 import type { StatisticsScope } from './statisticsScope';
 
-export function SummaryCard({ savings }: StatisticsScope) {
+export function SummaryCard({ season, profileId, savings }: StatisticsScope) {
   const { t } = useTranslation();
   const { formatAmount, formatNumber, formatSignedPercent } = useFormatters();
   const getBreakEvenText = useBreakEvenText();
@@ -59,6 +60,7 @@ export function SummaryCard({ savings }: StatisticsScope) {
           valueText={savings.hasPass ? price : t('common.notApplicable')}
           explanation={t('statistics.passPriceExplanation')}
         />
+        <DiscountFigure season={season} profileId={profileId} />
       </Row>
     </Card>
   );

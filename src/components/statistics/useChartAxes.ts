@@ -37,6 +37,8 @@ export function useChartAxes(maximumValue: number, formatValue: (value: number) 
     rulesType: 'solid',
     endSpacing: 0,
     disableScroll: true,
+    // The library runs its animation timers even without `isAnimated`.
+    animationDuration: 0,
     allowFontScaling: false,
   };
 }

@@ -1,5 +1,6 @@
 import type { Destination } from '../destinations';
 import type { TicketType } from '../enums';
+import type { PassTerms } from '../household/passChanges';
 import { getMonthNumber, getYear, type IsoDate } from '../isoDate';
 import { findDefaultProduct, findFare } from '../productOptions';
 import type { Attendee, Profile, Season, SeasonPass, Visit } from '../records';
@@ -8,11 +9,9 @@ import type { PartyContext } from './partyContext';
 
 const PRESALE_MONTH = 10;
 
-export type RenewalPass = Pick<SeasonPass, 'ticketType' | 'priceCents'>;
-
 /** The user's assumptions about the next season. */
 export interface RenewalAssumptions {
-  passesByProfileId: Record<string, RenewalPass>;
+  passesByProfileId: Record<string, PassTerms>;
   excludedDestinationIds: string[];
 }
 
@@ -27,7 +26,7 @@ export interface RenewalResult {
   priceCents: number;
 }
 
-export interface ProfileRenewal extends RenewalResult, RenewalPass {
+export interface ProfileRenewal extends RenewalResult, PassTerms {
   profile: Profile;
   /** The ticket type changes, so `valueCents` uses the fares of the new one. */
   isRepriced: boolean;

@@ -64,10 +64,10 @@ export const insights = defineMessages({
         'Entries you can still use at destinations with a limit per person and season.',
       value: 'Worth up to',
       valueExplanation: 'Each entry at the highest usual fare that still applies this season.',
-      left: '{{entryCount}} left, {{amount}}',
+      left: '{{entryCount}} left ({{amount}})',
       leftWithoutFare: '{{entryCount}} left',
       holders_one: '{{names}}: {{text}}',
-      holders_other: '{{names}}: {{text}} each',
+      holders_other: '{{names}}: each {{text}}',
       deadline: { winter: 'Winter ends by {{date}}', season: 'The season ends on {{date}}' },
       hint_one: 'An entry worth {{amount}} is still unused: {{destination}}.',
       hint_other: '{{count}} entries worth {{amount}} are still unused, above all {{destination}}.',
@@ -100,8 +100,8 @@ export const insights = defineMessages({
       price: 'Next pass price',
       priceExplanation:
         'The price you enter here, otherwise the one saved for next season, otherwise this season’s.',
-      detail: 'Visits {{value}} · pass {{price}}',
-      repricedDetail: 'Visits {{value}} at the new fares · pass {{price}}',
+      detail: 'Visits {{value}} · pass\u00a0{{price}}',
+      repricedDetail: 'Visits {{value}} at the new fares · pass\u00a0{{price}}',
       edit: 'Next pass of {{name}}',
       familyNote: 'A child’s family price requires a parent’s pass, so decide by the joint result.',
       destinations: 'Destinations that count',
@@ -175,7 +175,7 @@ export const insights = defineMessages({
       value: 'Wert bis zu',
       valueExplanation:
         'Jeder Eintritt zum höchsten üblichen Tarif, der in dieser Saison noch gilt.',
-      left: '{{entryCount}} frei, {{amount}}',
+      left: '{{entryCount}} frei ({{amount}})',
       leftWithoutFare: '{{entryCount}} frei',
       holders_one: '{{names}}: {{text}}',
       holders_other: '{{names}}: je {{text}}',
@@ -213,11 +213,11 @@ export const insights = defineMessages({
       value: 'Als Einzelkarten',
       valueExplanation:
         'Was die Besuche von {{season}} ohne Ticket kosten würden, ohne die Ziele, die du ausgeschaltet hast.',
-      price: 'Nächster Ticketpreis',
+      price: 'Ticketpreis',
       priceExplanation:
         'Der Preis, den du hier einträgst, sonst der für die nächste Saison gespeicherte, sonst der dieser Saison.',
-      detail: 'Besuche {{value}} · Ticket {{price}}',
-      repricedDetail: 'Besuche {{value}} zu den neuen Tarifen · Ticket {{price}}',
+      detail: 'Besuche {{value}} · Ticket\u00a0{{price}}',
+      repricedDetail: 'Besuche {{value}} zu den neuen Tarifen · Ticket\u00a0{{price}}',
       edit: 'Nächstes Ticket von {{name}}',
       familyNote:
         'Den Familienpreis für Kinder gibt es nur mit dem Ticket eines Elternteils. Entscheide daher nach dem gemeinsamen Ergebnis.',

@@ -1,4 +1,5 @@
-import type { RenewalAssumptions, RenewalPass } from '../../domain/insights/renewal';
+import type { PassTerms } from '../../domain/household/passChanges';
+import type { RenewalAssumptions } from '../../domain/insights/renewal';
 import { defineDeviceValue } from '../device/defineDeviceValue';
 import type { AppThunk, RootState } from '../storeTypes';
 
@@ -38,7 +39,7 @@ function updateAssumptions(
   }));
 }
 
-export function setRenewalPass(seasonId: string, profileId: string, pass: RenewalPass): AppThunk {
+export function setRenewalPass(seasonId: string, profileId: string, pass: PassTerms): AppThunk {
   return updateAssumptions(seasonId, ({ passesByProfileId }) => ({
     passesByProfileId: { ...passesByProfileId, [profileId]: pass },
   }));

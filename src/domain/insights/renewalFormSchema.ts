@@ -1,9 +1,0 @@
-import { z } from 'zod';
-
-import { amountFieldSchema } from '../formSchemas';
-import { ticketTypeSchema } from '../recordSchemas';
-
-export const renewalFormSchema = z.object({
-  ticketType: ticketTypeSchema,
-  price: amountFieldSchema,
-});
