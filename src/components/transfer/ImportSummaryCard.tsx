@@ -31,17 +31,19 @@ export function ImportSummaryCard({
   return (
     <Card testID="import-preview">
       <CardHeading icon="document-text-outline" title={fileName} subtitle={subtitle} />
-      <Row gap="xs" align="stretch" wrap>
+      <Row gap="xs" align="stretch">
         {COUNT_NAMES.map((name) => (
           <Column key={name} accessible gap="none" align="center" style={styles.tile}>
             <Text
               variant="figure"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               color={counts[name] > 0 ? 'text' : 'textMuted'}
               testID={`import-count-${name}`}
             >
               {formatNumber(counts[name])}
             </Text>
-            <Text variant="footnoteStrong" color="textMuted">
+            <Text variant="footnoteStrong" numberOfLines={1} adjustsFontSizeToFit color="textMuted">
               {t(`data.preview.${name}`)}
             </Text>
           </Column>
@@ -67,10 +69,9 @@ export function SummaryLine({ label, valueText }: { label: string; valueText: st
 
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
-    flexGrow: 1,
-    minWidth: '27%',
+    flex: 1,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },

@@ -26,6 +26,7 @@ const ATTENDANCE_MARK = /^(x|ja?|y(es)?|wahr|true|dabei|[✓✔✅☑]\ufe0f?)$/
 const ABSENCE_MARK = /^(n(ein|o)?|falsch|false)?$/i;
 /** Excel's accounting format writes zero as a dash. */
 const ZERO_DASH = /^(€\s*)?[-–—]+(\s*€)?$/;
+const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e[+-]\d+$/i;
 const NAME_SEPARATOR = /[,;+&/\n]| (?:und|and|u\.) /i;
 
 export function isAttendanceMark(text: string): boolean {
@@ -43,7 +44,10 @@ export function splitNames(text: string): string[] {
 
 function parseAmountCell(text: string, separator?: DecimalSeparator): number | null | CellProblem {
   if (ZERO_DASH.test(text)) return 0;
-  const result = parseAmountCents(text, separator);
+  const numberText = SCIENTIFIC_NUMBER.test(text)
+    ? Number(text.replace(',', '.')).toFixed(2)
+    : text.normalize('NFKC');
+  const result = parseAmountCents(numberText, separator);
   if (result.success) return result.amountCents;
   return result.errorCode === 'empty' ? null : { code: result.errorCode, value: text };
 }

@@ -3,7 +3,7 @@ import type { Profile } from '../records';
 import { isAttendanceMark } from './csvAttendees';
 import { parseDateParts } from './csvDates';
 import type { CsvTable } from './csvTable';
-import { columnVocabulary, isTotalLabel } from './csvVocabulary';
+import { columnVocabulary, isTotalLabel, ticketTypeVocabulary } from './csvVocabulary';
 import { createNameMatcher } from './nameMatching';
 
 /** `personAmount` is a column that is named after a person and holds that person's amounts. */
@@ -85,20 +85,28 @@ export function detectColumns(table: CsvTable, profiles: readonly Profile[]): Co
     const isHeadCount =
       roles[index] === 'profile' && !hasRole('visitId') && isMajority(values, isAmount);
     const isPaidWithoutPrice = roles[index] === 'paid' && !hasRole('amount', 'price');
-    if (values.length === 0) roles[index] = 'ignored';
+    const isProductColumn =
+      roles[index] === 'ticketType' && !values.some(ticketTypeVocabulary.findEntry);
+    if (values.length === 0 || isProductColumn) roles[index] = 'ignored';
     else if (isHeadCount || isPaidWithoutPrice) roles[index] = undefined;
   });
   table.columnNames.forEach((name, index) => {
     if (!hasRole('profile') && matchProfile(name)) roles[index] ??= 'personAmount';
   });
-  const hasAllValues = hasRole('profile') && hasRole('amount', 'price');
-  const isCertain = hasRequiredRoles(roles) && (hasAllValues || !roles.includes(undefined));
 
   const numericIndexes = samples.flatMap((values, index) =>
     !roles[index] && isMajority(values, (value) => isAmount(value) || isAttendanceMark(value))
       ? index
       : [],
   );
+  // An unknown column is irrelevant once the people and amounts that it could hold are found elsewhere.
+  const isIrrelevant = (index: number) =>
+    hasRole('profile')
+      ? hasRole('amount', 'price')
+      : hasRole('personAmount') && !numericIndexes.includes(index);
+  const isCertain =
+    hasRequiredRoles(roles) && roles.every((role, index) => role ?? isIrrelevant(index));
+
   function guessRole(values: string[], index: number): ColumnRole {
     const name = table.columnNames[index] ?? '';
     if (!hasRole('date') && isMajority(values, parseDateParts)) return 'date';

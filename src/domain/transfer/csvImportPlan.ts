@@ -25,6 +25,8 @@ export interface CsvImportPlan {
   visitCounts: { added: number; updated: number; unchanged: number };
   /** How many missing amounts take a fare, and how many become 0 for each reason. */
   suppliedCounts: { fare: number; overLimit: number; noPass: number };
+  /** Added visits that repeat a person, date and destination of the file. */
+  repeatCount: number;
   /** The change of the saved total. */
   savedAmountCents: number;
   problems: RowProblem[];
@@ -83,6 +85,7 @@ export function planCsvImport(
     missingSeasons: registry.draftSeasons,
     visitCounts: { added: 0, updated: 0, unchanged: 0 },
     suppliedCounts: { fare: 0, overLimit: 0, noPass: 0 },
+    repeatCount: 0,
     savedAmountCents: 0,
   };
   const lockedProfiles = context.profiles.filter(
@@ -169,6 +172,7 @@ export function planCsvImport(
     if (visit !== initialVisit) {
       plan.changes.push(createSaveChange(visit));
       plan.visitCounts[group.existingVisit ? 'updated' : 'added'] += 1;
+      if (group.isRepeat && !group.existingVisit) plan.repeatCount += 1;
       plan.savedAmountCents += sumVisitAmountCents(visit) - sumVisitAmountCents(initialVisit);
     } else if (!hasProblem) plan.visitCounts.unchanged += 1;
   });

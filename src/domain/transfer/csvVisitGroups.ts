@@ -10,6 +10,8 @@ export interface VisitGroup {
   /** The id that the file gives to a visit which is not on this device. */
   visitId?: string;
   existingVisit?: Visit;
+  /** A person of this group also occurs in an earlier group with the same date and destination. */
+  isRepeat: boolean;
 }
 
 type Occasion = Pick<Visit, 'date' | 'destinationId'>;
@@ -33,7 +35,13 @@ function splitIntoGroups(entries: readonly ResolvedEntry[]): VisitGroup[] {
       const { date, destinationId, profileId, visitId } = entry;
       const index = countsByProfileId.get(profileId) ?? 0;
       countsByProfileId.set(profileId, index + 1);
-      (groups[index] ??= { date, destinationId, visitId, entries: [] }).entries.push(entry);
+      (groups[index] ??= {
+        date,
+        destinationId,
+        visitId,
+        isRepeat: index > 0,
+        entries: [],
+      }).entries.push(entry);
     }
     return groups;
   });

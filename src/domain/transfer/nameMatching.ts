@@ -15,17 +15,18 @@ const MIN_PREFIX_LENGTH = 4;
 
 /** Equal for spellings that differ only in case, spacing, punctuation or the form of umlauts. */
 export function getNameKey(text: string): string {
-  return normalizeText(text).replace(/ /g, '') || text;
+  return listWords(text).join('') || text;
 }
 
 function listWords(text: string): string[] {
-  return normalizeText(text).split(' ');
+  // Pasted text can hold compatibility forms, soft hyphens and zero-width characters.
+  return normalizeText(text.normalize('NFKC').replace(/[\u00ad\u200b-\u200f]/g, '')).split(' ');
 }
 
 function areWordsSimilar(left: string, right: string): boolean {
   const [shorter, longer] = left.length <= right.length ? [left, right] : [right, left];
   if (shorter.length < MIN_PREFIX_LENGTH || /\d/.test(shorter)) return left === right;
-  if (longer.startsWith(shorter)) return true;
+  if (longer.startsWith(shorter)) return shorter.length * 2 > longer.length;
   const maxDistance = Math.min(2, Math.floor(longer.length / 5));
   return longer.length - shorter.length <= maxDistance && distance(left, right) <= maxDistance;
 }

@@ -20,14 +20,14 @@ export interface Backup {
 export type ImportContent =
   { format: 'backup'; backup: Backup } | { format: 'csv'; table: CsvTable };
 
-const SIGNATURE_BYTES = 12;
+const SIGNATURE_BYTES = 8;
 const ZIP_SIGNATURE = /^PK(\x03\x04|\x05\x06)/;
 const LEGACY_WORKBOOK_SIGNATURE = /^\xd0\xcf\x11\xe0/;
 /** JPEG, PNG, PDF, gzip, RTF, and formats that start with zero bytes, such as HEIC and MP4. */
 const UNSUPPORTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|%PDF|\x1f\x8b|\{\\rtf|\0\0)/;
 /** Markup or binary data. */
 const UNSUPPORTED_TEXT = /^<[?!a-z]|\0/i;
-const JSON_TEXT = /^(\{|\[\s*[[\]{"])/;
+const JSON_TEXT = /^(\{|\[\s*[[\]{"])|"schemaVersion" ?:/;
 /** Excel, OpenDocument and Numbers. */
 const WORKBOOK_ENTRY_NAME = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/;
 

@@ -15,6 +15,10 @@ export const dataCsv = defineMessages({
     done_other: '{{count, number}} visits imported',
     savedMore: 'That adds {{amount}} to your savings.',
     savedLess: 'That takes {{amount}} off your savings.',
+    repeats_one:
+      '{{count}} visit repeats a person at the same destination on the same day. It counts separately.',
+    repeats_other:
+      '{{count, number}} visits repeat a person at the same destination on the same day. They count separately.',
     noUsableRows: 'No row of this file can be used.',
     proHint: 'Without Pro, only one profile can take visits. Unlock Pro to import everyone’s.',
     proAction: 'See Pro',
@@ -119,6 +123,10 @@ export const dataCsv = defineMessages({
     done_other: '{{count, number}} Besuche importiert',
     savedMore: 'Deine Ersparnis steigt um {{amount}}.',
     savedLess: 'Deine Ersparnis sinkt um {{amount}}.',
+    repeats_one:
+      'Bei {{count}} Besuch ist dieselbe Person am selben Tag noch einmal am selben Ziel. Er zählt extra.',
+    repeats_other:
+      'Bei {{count, number}} Besuchen ist dieselbe Person am selben Tag noch einmal am selben Ziel. Sie zählen extra.',
     noUsableRows: 'Keine Zeile dieser Datei lässt sich verwenden.',
     proHint:
       'Ohne Pro kann nur ein Profil Besuche bekommen. Mit Pro importierst du die Besuche von allen.',

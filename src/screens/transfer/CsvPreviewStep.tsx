@@ -118,6 +118,9 @@ export function CsvPreviewStep({
           actions={[{ label: t('data.csv.proAction'), onPress: () => runWithPro() }]}
         />
       )}
+      {plan.repeatCount > 0 && (
+        <Banner tone="warning" message={t('data.csv.repeats', { count: plan.repeatCount })} />
+      )}
       <ProblemSection problems={problems} />
       <CsvChoiceSections plan={plan} choices={choices} onChange={onChangeChoices} />
       <SkippedRowSection rows={reading.skippedRows} />
