@@ -8,7 +8,7 @@ import { SCENE_HEIGHT, SCENE_WIDTH } from '../../config/designs/artwork/shapes';
 import { useSvgId } from '../../hooks/designs/useSvgId';
 import { ShapeList } from './ShapeList';
 
-const SKY_BOUNDS = { x: -2 * SCENE_WIDTH, y: -140, width: 3 * SCENE_WIDTH + 2, height: 340 };
+const SKY_BOUNDS = { x: -2 * SCENE_WIDTH, y: -340, width: 3 * SCENE_WIDTH + 2, height: 540 };
 
 /**
  * Fills its parent with the scene of `design`, by default the current one. The scene is anchored
@@ -35,9 +35,9 @@ export const HeroIllustration = memo(function HeroIllustration({ design }: { des
       >
         <Defs>
           <LinearGradient id={`${id}-sky`} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0.1} stopColor={topColor} />
-            <Stop offset={0.6} stopColor={middleColor} />
-            <Stop offset={0.85} stopColor={bottomColor} />
+            <Stop offset={0.15} stopColor={topColor} />
+            <Stop offset={0.75} stopColor={middleColor} />
+            <Stop offset={0.9} stopColor={bottomColor} />
           </LinearGradient>
           <RadialGradient id={`${id}-glow`}>
             <Stop offset={0.15} stopColor={glow.color} stopOpacity={0.95} />

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { radii, spacing } from '../../config/tokens';
+import { getGroundColor } from '../../config/designs';
+import { radii, spacing, textVariants } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
@@ -14,6 +15,9 @@ import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
+const REFERENCE_WINDOW_WIDTH = 390;
+const SCENE_HEIGHT = { minimum: 244, reference: 260, maximum: 300 };
+
 /** The household's total against the sum of its pass prices. */
 export function HeroCard({ seasonId }: { seasonId: string }) {
   const { t } = useTranslation();
@@ -23,10 +27,13 @@ export function HeroCard({ seasonId }: { seasonId: string }) {
   const getBreakEvenText = useBreakEvenText();
   const savings = useAppSelector((state) => selectSavings(state, seasonId));
   const passCount = useAppSelector((state) => selectSeasonPasses(state, seasonId).length);
+  // The scene scales with the window, and so does the total, which keeps it clear of the summit.
+  const scale = useWindowDimensions().width / REFERENCE_WINDOW_WIDTH;
+  const fontSize = textVariants.display.fontSize * Math.min(1, scale);
   return (
-    <View style={styles.card}>
-      <HeroIllustration />
-      <View>
+    <View style={styles.card} testID="home-hero">
+      <View style={[styles.scene, { height: SCENE_HEIGHT.reference * scale }]}>
+        <HeroIllustration />
         <Text variant="captionStrong" color="onHero">
           {t(passCount > 1 ? 'home.savedTogether' : 'home.saved')}
         </Text>
@@ -35,12 +42,13 @@ export function HeroCard({ seasonId }: { seasonId: string }) {
           color="onHero"
           numberOfLines={1}
           adjustsFontSizeToFit
+          style={{ fontSize }}
           testID="home-saved-total"
         >
           {formatAmount(savings.savedAmountCents)}
         </Text>
       </View>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.footer}>
         <ProgressBar
           ratio={savings.progressRatio}
           label={t('home.progress')}
@@ -66,14 +74,9 @@ export function HeroCard({ seasonId }: { seasonId: string }) {
   );
 }
 
-const useStyles = createStyleHook(({ heroGradient }) => ({
-  card: {
-    minHeight: 252,
-    justifyContent: 'space-between',
-    gap: spacing.xxxl,
-    padding: spacing.lg,
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-    backgroundColor: heroGradient[0],
-  },
+const useStyles = createStyleHook(({ design }) => ({
+  card: { borderRadius: radii.sheet, overflow: 'hidden', backgroundColor: getGroundColor(design) },
+  scene: { minHeight: SCENE_HEIGHT.minimum, maxHeight: SCENE_HEIGHT.maximum, padding: spacing.lg },
+  // Overlaps only the scene's dark foreground; wrapped text extends the card downwards.
+  footer: { marginTop: -48, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

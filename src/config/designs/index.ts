@@ -54,3 +54,9 @@ export function getTheme(design: number, mode: ColorMode): AppTheme {
 export function getScene(design: number): Scene {
   return (sceneCache[design] ??= loadDesign(design).drawScene());
 }
+
+/** Returns the colour along the bottom edge of the scene, for a surface that continues it. */
+export function getGroundColor(design: number): string | undefined {
+  const color = getScene(design).shapes.at(-1)?.color;
+  return typeof color === 'string' ? color : color?.[1];
+}

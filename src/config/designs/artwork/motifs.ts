@@ -33,12 +33,12 @@ export function drawDots(points: string, radius: number): string {
     .join('');
 }
 
-/** Scatters stars over the right side of the sky, which carries no text. */
-export function drawStars(count: number): string {
+/** Scatters stars right of `minimumX`. The default avoids text; further left they must be faint. */
+export function drawStars(count: number, minimumX = 304): string {
   return repeatPath(count, (index) =>
     drawCircle(
-      262 + Math.round(getNoise(index + 1) * 134),
-      70 - Math.round((index / count) ** 1.6 * 190),
+      minimumX + Math.round(getNoise(index + count) * (396 - minimumX)),
+      70 - Math.round((index / count) ** 1.6 * 340),
       index % 5 === 0 ? 1 : 0.5,
     ),
   );

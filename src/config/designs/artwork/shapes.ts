@@ -17,7 +17,7 @@ export interface Shape {
 export interface Scene {
   /** An elliptical light on the horizon, behind all shapes. */
   glow: { x: number; y: number; color: string };
-  /** From back to front. */
+  /** From back to front. The last shape covers the bottom edge. */
   shapes: Shape[];
 }
 

@@ -1,13 +1,22 @@
 import { drawMassif } from '../artwork/massifs';
-import { drawCircle, drawHill, drawRidge, getNoise, repeatPath } from '../artwork/shapes';
+import {
+  drawCircle,
+  drawHill,
+  drawRidge,
+  getNoise,
+  repeatPath,
+  SCENE_WIDTH,
+} from '../artwork/shapes';
 import type { Design } from '../Design';
 
 const FACADE_COLORS = ['#D9695A', '#E3AE52', '#6FA891', '#D996A0', '#7C9CC4'];
-const HOUSE_COUNT = 20;
+const HOUSE_COUNT = 60;
 const HOUSE_WIDTH = 20;
 
+/** Houses are counted from the right edge. */
+const getHouseX = (index: number) => SCENE_WIDTH - (index + 1) * HOUSE_WIDTH;
 const moveToEaves = (index: number) =>
-  `M${index * HOUSE_WIDTH},${157 + Math.round(getNoise(index + 3) * 9)}`;
+  `M${getHouseX(index)},${157 + Math.round(getNoise(index + 3) * 9)}`;
 const drawHouse = (index: number) => `${moveToEaves(index)}h${HOUSE_WIDTH}V188h${-HOUSE_WIDTH}Z`;
 const drawRoof = (index: number) =>
   moveToEaves(index) + (index % 3 === 0 ? 'l10,-9 10,9Z' : 'l4,-5h12l4,5Z');
@@ -79,12 +88,13 @@ export const city: Design = {
       {
         path: repeatPath(
           HOUSE_COUNT,
-          (index) => `M${index * HOUSE_WIDTH + 5},${190 + (index % 3) * 3}h10`,
+          (index) => `M${getHouseX(index) + 5},${190 + (index % 3) * 3}h10`,
         ),
         color: '#F2C079',
         strokeWidth: 1,
         opacity: 0.25,
       },
+      { path: drawHill(226, 'C90,216 170,234 260,228S360,218 400,220'), color: '#14161D' },
     ],
   }),
 };

@@ -37,14 +37,15 @@ export const night: Design = {
   drawScene: () => ({
     glow: { x: 190, y: 170, color: '#B78CF5' },
     shapes: [
+      { path: drawStars(150, 4), color: '#FFFFFF', opacity: 0.3 },
       {
-        path: drawStars(60) + drawDots('24,104 58,96 96,110 132,98 168,106 204,92 232,100', 0.6),
+        path: drawStars(30) + drawDots('24,104 58,96 96,110 132,98 168,106 204,92 232,100', 0.6),
         color: '#FFFFFF',
         opacity: 0.9,
       },
       // Crescent moon and two bright stars
       {
-        path: 'M358,14a16,16 0 1 0 17,22a14,14 0 0 1 -17,-22ZM282,14l1.2,4.8 4.8,1.2 -4.8,1.2 -1.2,4.8 -1.2,-4.8 -4.8,-1.2 4.8,-1.2ZM384,66l1,3 3,1 -3,1 -1,3 -1,-3 -3,-1 3,-1Z',
+        path: 'M358,14a16,16 0 1 0 17,22a14,14 0 0 1 -17,-22ZM322,2l1.2,4.8 4.8,1.2 -4.8,1.2 -1.2,4.8 -1.2,-4.8 -4.8,-1.2 4.8,-1.2ZM384,66l1,3 3,1 -3,1 -1,3 -1,-3 -3,-1 3,-1Z',
         color: '#FFEDB8',
       },
       {

@@ -37,6 +37,7 @@ export const summit: Design = {
   drawScene: () => ({
     glow: { x: 225, y: 158, color: '#FFC2A0' },
     shapes: [
+      { path: drawStars(70, 4), color: '#FFFFFF', opacity: 0.2 },
       { path: drawStars(16), color: '#FFFFFF', opacity: 0.6 },
       { path: drawCircle(140, 129, 19), color: '#FFE6C4' },
       {
