@@ -1,3 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { updateSettings } from '../../store/device/settings';
+import {
+  selectDailyTipSetting,
+  updateDailyTipSetting,
+} from '../../store/notifications/notificationSettings';
+import { SwitchRow } from '../ui/ListRow';
+
 export function NotificationSettingsRow() {
-  return null;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isLocked, isActive, enableNotifications } = useNotificationAccess();
+  const dailyTipSetting = useAppSelector(selectDailyTipSetting);
+  const [toggleNotifications] = useAsyncAction((isEnabled: boolean) =>
+    isEnabled ? enableNotifications() : dispatch(updateSettings({ notifications: false })),
+  );
+  const [toggleDailyTip] = useAsyncAction((isEnabled: boolean) =>
+    dispatch(updateDailyTipSetting({ isEnabled })),
+  );
+  return (
+    <>
+      <SwitchRow
+        title={t('notifications.title')}
+        subtitle={t('notifications.subtitle')}
+        icon="notifications-outline"
+        isLocked={isLocked}
+        value={isActive}
+        onChange={toggleNotifications}
+        testID="settings-notifications"
+      />
+      {isActive && (
+        <SwitchRow
+          title={t('notifications.tip')}
+          subtitle={t('notifications.tipTime')}
+          icon="bulb-outline"
+          value={dailyTipSetting.isEnabled}
+          onChange={toggleDailyTip}
+          testID="settings-daily-tip"
+        />
+      )}
+    </>
+  );
 }

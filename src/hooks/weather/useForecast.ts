@@ -47,6 +47,8 @@ export function useForecast(target: ForecastTarget): ForecastResult {
           }
         : skipToken,
     enabled: isInRange && freshness !== 'fresh',
+    // The reported connection state can be wrong, so the request is attempted regardless.
+    networkMode: 'offlineFirst',
     retry: false,
   });
 

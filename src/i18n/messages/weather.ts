@@ -3,15 +3,15 @@ import { defineMessages } from '../defineMessages';
 export const weather = defineMessages({
   en: {
     title: 'Weather',
-    valleyStation: 'At the valley station',
+    atValleyStation: '{{conditionText}} at the valley station',
     credit: 'Weather: Open-Meteo.com',
     fetchedAt: 'As of {{time}}',
+    fetchedAtOffline: 'Offline, as of {{time}}',
     maxTemp: 'High',
-    precipProb: 'Rain or snow',
-    loading: 'Loading the forecast',
+    precipProb: 'Precipitation',
     notYetAvailable: 'Forecast not yet available',
-    unavailable: 'No forecast',
-    reason: {
+    status: {
+      loading: 'Loading the forecast …',
       outOfRange: 'Check back on {{date}}.',
       unreachable: 'The weather service cannot be reached.',
       noCoordinates: 'This destination has no position on the map.',
@@ -34,15 +34,15 @@ export const weather = defineMessages({
   },
   de: {
     title: 'Wetter',
-    valleyStation: 'An der Talstation',
+    atValleyStation: '{{conditionText}} an der Talstation',
     credit: 'Wetter: Open-Meteo.com',
     fetchedAt: 'Stand {{time}}',
+    fetchedAtOffline: 'Offline, Stand {{time}}',
     maxTemp: 'Höchstwert',
     precipProb: 'Niederschlag',
-    loading: 'Prognose wird geladen',
     notYetAvailable: 'Prognose noch nicht verfügbar',
-    unavailable: 'Keine Prognose',
-    reason: {
+    status: {
+      loading: 'Prognose wird geladen …',
       outOfRange: 'Schau am {{date}} wieder vorbei.',
       unreachable: 'Der Wetterdienst ist gerade nicht erreichbar.',
       noCoordinates: 'Dieses Ziel hat keine Position auf der Karte.',

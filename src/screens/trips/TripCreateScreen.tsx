@@ -1,5 +1,32 @@
-import { Screen } from '../../components/ui/Screen';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function TripCreateScreen() {
-  return <Screen title="TripCreate">{null}</Screen>;
+import { TripForm } from '../../components/trips/TripForm';
+import { createRandomId } from '../../domain/recordIds';
+import { useAppStore } from '../../hooks/storeHooks';
+import { useFeedback } from '../../hooks/useFeedback';
+import type { RootScreenProps } from '../../navigation/routeTypes';
+import { createNewTripValues } from '../../store/trips/tripFormValues';
+
+export function TripCreateScreen({ navigation, route }: RootScreenProps<'TripCreate'>) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const { showToast } = useFeedback();
+  const [tripId] = useState(createRandomId);
+  const [initialValues] = useState(() => createNewTripValues(store.getState(), route.params));
+  const openTrip = () => navigation.navigate('TripDetail', { tripId });
+  return (
+    <TripForm
+      title={t('trips.plan')}
+      tripId={tripId}
+      initialValues={initialValues}
+      onSaved={() => {
+        navigation.goBack();
+        showToast({
+          message: t('trips.created'),
+          action: { label: t('trips.open'), onPress: openTrip },
+        });
+      }}
+    />
+  );
 }

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import type { IsoDate } from '../../domain/isoDate';
+import { getFirstReminderDate } from '../../domain/notifications/planNotifications';
+import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useClockValue } from '../../hooks/useClockValue';
+import { SwitchRow } from '../ui/ListRow';
+
+interface ReminderRowProps {
+  date: IsoDate;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+}
+
+/** The switch is on only if this device would deliver the reminder. */
+export function ReminderRow({ date, value, onChange }: ReminderRowProps) {
+  const { t } = useTranslation();
+  const { isLocked, isActive, enableNotifications } = useNotificationAccess();
+  const isTooLate = useClockValue((nowMs) => date < getFirstReminderDate(nowMs));
+  const [toggleReminder] = useAsyncAction(async (isEnabled: boolean) => {
+    if (!isEnabled || (await enableNotifications({ isForReminder: true })))
+      await onChange(isEnabled);
+  });
+  return (
+    <SwitchRow
+      title={t('trips.reminder')}
+      subtitle={t(isTooLate ? 'trips.reminderTooLate' : 'trips.reminderTime')}
+      icon="notifications-outline"
+      isLocked={isLocked}
+      value={value && isActive}
+      onChange={toggleReminder}
+      testID="trip-reminder"
+    />
+  );
+}

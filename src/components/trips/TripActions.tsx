@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { radii, spacing } from '../../config/tokens';
+import { getCoordinates, type Destination } from '../../domain/destinations';
+import type { Trip } from '../../domain/records';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { useOpenRoute } from '../../hooks/destinations/useOpenRoute';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useCalendarEventFactory } from '../../hooks/trips/useCalendarEventFactory';
+import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFeedback } from '../../hooks/useFeedback';
+import { exportTripEvent, selectIsTripExported } from '../../store/trips/calendarExports';
+import { Banner } from '../ui/Banner';
+import { Icon, type IconName } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+
+function ActionTile({ label, icon, ...props }: TouchableProps & { label: string; icon: IconName }) {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.tile} {...props}>
+      <Icon name={icon} color="primaryText" />
+      <Text variant="footnoteStrong" color="primaryText" align="center" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Hands the trip to other apps: maps, the device calendar and the share sheet. */
+export function TripActions({ trip, destination }: { trip: Trip; destination: Destination }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showToast } = useFeedback();
+  const openRoute = useOpenRoute();
+  const createEvent = useCalendarEventFactory();
+  const coordinates = getCoordinates(destination);
+  const isExported = useAppSelector((state) => selectIsTripExported(state, trip.id));
+  const [exportFailure, setExportFailure] = useState<'denied' | 'noCalendar'>();
+  const [shareTrips] = useAsyncAction(useIcsSharing());
+  const shareTrip = () => shareTrips([trip]);
+  const [exportTrip] = useAsyncAction(async () => {
+    const result = await dispatch(exportTripEvent(trip.id, createEvent(trip)));
+    const isFailure = result === 'denied' || result === 'noCalendar';
+    setExportFailure(isFailure ? result : undefined);
+    if (!isFailure) showToast({ message: t(`trips.calendar.${result}`) });
+  });
+  return (
+    <>
+      <Row gap="xs" align="stretch">
+        {coordinates && (
+          <ActionTile
+            label={t('trips.route')}
+            icon="navigate-outline"
+            onPress={() => openRoute(coordinates)}
+            testID="trip-route"
+          />
+        )}
+        <ActionTile
+          label={t(isExported ? 'trips.calendar.exported' : 'trips.calendar.export')}
+          icon={isExported ? 'checkmark-circle' : 'calendar-outline'}
+          onPress={exportTrip}
+          testID="trip-export-calendar"
+        />
+        <ActionTile
+          label={t('trips.ics.share')}
+          icon="share-outline"
+          onPress={shareTrip}
+          testID="trip-share-ics"
+        />
+      </Row>
+      {exportFailure && (
+        <Banner
+          tone="warning"
+          message={t(`trips.calendar.${exportFailure}`)}
+          actions={[{ label: t('trips.ics.shareFile'), onPress: shareTrip }]}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.primarySoft,
+  },
+}));

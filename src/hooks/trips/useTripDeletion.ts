@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { createDeleteChange } from '../../domain/recordChanges';
+import { commitChanges } from '../../store/records/recordThunks';
+import { selectIsTripExported } from '../../store/trips/calendarExports';
+import { useAppDispatch, useAppSelector } from '../storeHooks';
+import { useAsyncAction } from '../useAsyncAction';
+import { useFeedback } from '../useFeedback';
+import { useUndoToast } from '../useUndoToast';
+
+/** Returns a handler that asks for confirmation, deletes the trip and leaves the screen. */
+export function useTripDeletion(tripId: string): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { requestConfirmation } = useFeedback();
+  const showUndoToast = useUndoToast();
+  const isExported = useAppSelector((state) => selectIsTripExported(state, tripId));
+  const [deleteTrip] = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('trips.delete.title'),
+      message: t(isExported ? 'trips.delete.messageWithEvent' : 'trips.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const undoChanges = await dispatch(
+      commitChanges([createDeleteChange({ kind: 'trip', id: tripId })]),
+    );
+    navigation.goBack();
+    showUndoToast(t('trips.delete.done'), undoChanges);
+  });
+  return deleteTrip;
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { Trip } from '../../domain/records';
+import { selectMatchingVisit } from '../../store/trips/tripSelectors';
+import { updateTrip } from '../../store/trips/tripThunks';
+import { useAppStore } from '../storeHooks';
+import { useAsyncAction } from '../useAsyncAction';
+import { useFeedback } from '../useFeedback';
+import { useUndoToast } from '../useUndoToast';
+
+export function useTripStatusActions(trip: Trip) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const { requestChoice } = useFeedback();
+  const showUndoToast = useUndoToast();
+
+  async function setStatus(status: Trip['status'], visitId?: string): Promise<void> {
+    const undoChanges = await store.dispatch(updateTrip(trip.id, { status, visitId }));
+    showUndoToast(t(`trips.statusChanged.${status}`), undoChanges);
+  }
+
+  const [completeTrip] = useAsyncAction(async () => {
+    // Logging a visit that already exists would count its savings twice.
+    const visit = selectMatchingVisit(store.getState(), trip);
+    const choice = visit
+      ? await requestChoice({
+          title: t('trips.existingVisit.title'),
+          message: t('trips.existingVisit.message'),
+          options: [
+            { label: t('trips.existingVisit.link'), value: 'link' },
+            { label: t('trips.existingVisit.create'), value: 'create' },
+          ],
+        })
+      : 'create';
+    if (choice === 'link') await setStatus('done', visit?.id);
+    if (choice === 'create') navigation.navigate('VisitCreate', { tripId: trip.id });
+  });
+  const [cancelTrip] = useAsyncAction(() => setStatus('cancelled'));
+  const [reopenTrip] = useAsyncAction(() => setStatus('planned'));
+
+  return { completeTrip, cancelTrip, reopenTrip };
+}
