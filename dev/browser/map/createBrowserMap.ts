@@ -37,7 +37,6 @@ function publishView(map: MapLibreMap): void {
     testid: 'map-view',
     center: `${lat},${lng}`,
     zoom: map.getZoom(),
-    pinIds: listPinIds(map.queryRenderedFeatures({ layers: ['pin-circle'] })).join(' '),
   });
 }
 

@@ -11,7 +11,7 @@ import {
   type MapLayer,
 } from '../../../src/services/map/mapLayers';
 import type { MapViewProps } from '../../../src/services/map/MapView';
-import { RIVERS, TOWNS } from './geography';
+import { LABELS, RIVERS } from './geography';
 
 const TERRAIN_COLORS = {
   light: {
@@ -20,8 +20,8 @@ const TERRAIN_COLORS = {
     river: '#8FC1E3',
   },
   dark: {
-    summit: '#262E3A',
-    slopes: ['#212C33', '#1C292C', '#192427', '#151C22'],
+    summit: '#2B3440',
+    slopes: ['#26353A', '#213633', '#1C302B', '#172522'],
     river: '#33587A',
   },
 };
@@ -38,6 +38,15 @@ function convertLayer({ style, ...layer }: MapLayer, source: string): LayerSpeci
     group[name.replace(/[A-Z]/g, '-$&').toLowerCase()] = value;
   }
   return { ...layer, source, paint, layout } as LayerSpecification;
+}
+
+/** Rounds the corners of `line` with one iteration of Chaikin's algorithm. */
+function smoothLine(line: number[][]): number[][] {
+  return line.flatMap((point, index) =>
+    [line[index - 1], line[index + 1]].map((neighbor) =>
+      point.map((value, axis) => 0.75 * value + 0.25 * (neighbor?.[axis] ?? value)),
+    ),
+  );
 }
 
 function createRiverLayer(
@@ -72,16 +81,19 @@ export function createMapStyle(
   { pins, userPosition }: Pick<MapViewProps, 'pins' | 'userPosition'>,
 ): StyleSpecification {
   const { summit, slopes, river } = TERRAIN_COLORS[theme.mode];
-  const towns = TOWNS.map(([name, lng, lat], rank) => ({ name, rank, position: { lat, lng } }));
+  const labels = LABELS.map(([name, lng, lat], rank) => ({ name, rank, position: { lat, lng } }));
   return {
     version: 8,
     sources: {
       rivers: {
         type: 'geojson',
-        data: { type: 'MultiLineString', coordinates: Object.values(RIVERS) },
+        data: {
+          type: 'MultiLineString',
+          coordinates: Object.values(RIVERS).map(smoothLine).map(smoothLine),
+        },
         buffer: 256,
       },
-      towns: { type: 'geojson', data: createPointCollection(towns) },
+      labels: { type: 'geojson', data: createPointCollection(labels) },
       pins: {
         type: 'geojson',
         data: createPointCollection(pins),
@@ -102,7 +114,7 @@ export function createMapStyle(
       createRiverLayer('rivers', river, 2, 1.4),
       convertLayer(
         {
-          id: 'towns',
+          id: 'labels',
           type: 'symbol',
           style: {
             textField: ['get', 'name'],
@@ -116,7 +128,7 @@ export function createMapStyle(
             textHaloWidth: 1,
           },
         },
-        'towns',
+        'labels',
       ),
       ...createPinLayers(theme, [fontFamilies.bold]).map((layer) => convertLayer(layer, 'pins')),
       ...createUserPositionLayers(theme).map((layer) => convertLayer(layer, 'user')),

@@ -17,9 +17,9 @@ export const RIVERS: Record<string, number[][]> = {
   Lech: [[10.14, 47.21], [10.35, 47.26], [10.53, 47.31], [10.65, 47.44], [10.71, 47.49], [10.7, 47.57]],
 };
 
-/** `[name, longitude, latitude]`, in order of label priority. */
+/** Towns and peaks as `[name, longitude, latitude]`, in order of label priority. */
 // prettier-ignore
-export const TOWNS: [string, number, number][] = [
+export const LABELS: [string, number, number][] = [
   ['Innsbruck', 11.393, 47.268], ['Kufstein', 12.167, 47.583], ['Landeck', 10.566, 47.139],
   ['Imst', 10.74, 47.24], ['Schwaz', 11.709, 47.345], ['Telfs', 11.072, 47.307],
   ['Hall in Tirol', 11.508, 47.283], ['Wörgl', 12.064, 47.487], ['Kitzbühel', 12.392, 47.446],
@@ -31,4 +31,6 @@ export const TOWNS: [string, number, number][] = [
   ['Zirl', 11.24, 47.274], ['Matrei', 11.453, 47.131], ['Oetz', 10.898, 47.202],
   ['Längenfeld', 10.97, 47.074], ['Axams', 11.279, 47.231], ['Fulpmes', 11.349, 47.153],
   ['Gschnitz', 11.351, 47.045], ['Kössen', 12.405, 47.67], ['Igls', 11.411, 47.231],
+  ['▲ Birkkarspitze', 11.438, 47.411], ['▲ Zugspitze', 10.985, 47.421], ['▲ Wildspitze', 10.867, 46.885],
+  ['▲ Olperer', 11.659, 47.053], ['▲ Bettelwurf', 11.52, 47.344], ['▲ Lizumer Reckner', 11.631, 47.144],
 ];

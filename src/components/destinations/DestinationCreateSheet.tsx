@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDestinationForm } from '../../hooks/destinations/useDestinationForm';
+import { FormSheet } from '../forms/FormSheet';
 import { Button } from '../ui/Button';
 import { DestinationFields } from './DestinationFields';
-import { FormSheet } from './FormSheet';
 
 interface DestinationCreateSheetProps {
   initialName: string;

@@ -24,19 +24,24 @@ interface DestinationListProps {
   onCreate: (name: string) => void;
   /** Scrolls above the rows while no search or filter is active. */
   header?: ReactElement;
-  /** Adds the add button and the filter for hidden destinations. */
-  canManage?: boolean;
+  /** Adds the filter for hidden destinations. */
+  canListHidden?: boolean;
 }
 
 /** Nearest first when location is allowed, otherwise in German alphabetical order. */
-export function DestinationList({ onSelect, onCreate, header, canManage }: DestinationListProps) {
+export function DestinationList({
+  onSelect,
+  onCreate,
+  header,
+  canListHidden,
+}: DestinationListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const [query, setQuery] = useState('');
   const [prefersAlphabetical, setPrefersAlphabetical] = useState(false);
   const { position, requestPosition } = useUserPosition();
-  const { destinations, selection } = useDestinationFilter(canManage);
+  const { destinations, selection } = useDestinationFilter(canListHidden);
   const origin = prefersAlphabetical ? undefined : position;
   const searchText = query.trim();
   const isFiltered = selection.filter !== 'all';
@@ -69,15 +74,11 @@ export function DestinationList({ onSelect, onCreate, header, canManage }: Desti
           onChangeText: setQuery,
           testID: 'destination-search',
         }}
-        addAction={
-          canManage
-            ? {
-                label: t('destinations.add'),
-                onPress: createDestination,
-                testID: 'destination-add',
-              }
-            : undefined
-        }
+        addAction={{
+          label: t('destinations.add'),
+          onPress: createDestination,
+          testID: 'destination-add',
+        }}
       >
         <Chip
           role="checkbox"

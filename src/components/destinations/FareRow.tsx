@@ -8,6 +8,7 @@ import { groupByKey } from '../../domain/groupByKey';
 import type { ProductOption } from '../../domain/productOptions';
 import { useFareText } from '../../hooks/destinations/useFareText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -31,8 +32,15 @@ function useHintSummary(fares: readonly Fare[]): string {
   ).join(' · ');
 }
 
+interface FareRowProps {
+  option: ProductOption;
+  /** Adds the period to the label. */
+  isOutOfPeriod?: boolean;
+  onEdit?: () => void;
+}
+
 /** One product with its amount per ticket type. */
-export function FareRow({ option, onEdit }: { option: ProductOption; onEdit?: () => void }) {
+export function FareRow({ option, isOutOfPeriod, onEdit }: FareRowProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { getProductLabel } = useFareText();
@@ -44,11 +52,12 @@ export function FareRow({ option, onEdit }: { option: ProductOption; onEdit?: ()
         <Column fill>
           <Text variant="bodyStrong">{getProductLabel(option)}</Text>
         </Column>
+        {isOutOfPeriod && <Badge label={t(`common.period.${option.period}`)} />}
         {onEdit && <Icon name="create-outline" size={18} color="textMuted" />}
       </Row>
       <View style={styles.amounts}>
         {fares.map(({ ticketType, amountCents }) => (
-          <View key={ticketType}>
+          <View key={ticketType} style={styles.amount}>
             <Text variant="footnote" color="textMuted">
               {t(`common.ticketType.${ticketType}`)}
             </Text>
@@ -83,5 +92,6 @@ export function FareRow({ option, onEdit }: { option: ProductOption; onEdit?: ()
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs },
+  amount: { minWidth: 52 },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.xxs },
 });

@@ -13,12 +13,12 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { deleteProduct, saveProduct } from '../../store/destinations/destinationThunks';
+import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { AmountField } from '../ui/AmountField';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { FormSheet } from './FormSheet';
 import { OperatorLink } from './OperatorLink';
 import { ProductFields } from './ProductFields';
 

@@ -15,7 +15,7 @@ import { selectBonusUses } from '../../store/discounts/discountSelectors';
 import { recordBonusUses } from '../../store/discounts/discountThunks';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectSelectableProfiles } from '../../store/selectors/profileSelectors';
-import { FormSheet } from '../destinations/FormSheet';
+import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { ProfileChips } from '../profiles/ProfileChips';
 import { AmountField } from '../ui/AmountField';

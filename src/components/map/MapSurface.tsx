@@ -77,13 +77,12 @@ export function MapSurface({ initialCamera, ...props }: MapSurfaceProps) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   surface: { flex: 1, backgroundColor: colors.field },
-  buttons: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  buttons: { position: 'absolute', top: spacing.xl, right: spacing.sm },
   button: { boxShadow: `0 2px 8px ${colors.shadow}` },
   credit: {
     position: 'absolute',
     top: 0,
     left: 0,
-    maxWidth: '80%',
     paddingHorizontal: spacing.sm,
     borderBottomRightRadius: radii.small,
     backgroundColor: colors.surface,

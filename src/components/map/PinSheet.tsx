@@ -38,9 +38,14 @@ function FarePreview({
       {(activeOptions.length > 0 ? activeOptions : options)
         .slice(0, FARE_PREVIEW_COUNT)
         .map((option) => (
-          <FareRow key={option.key} option={option} />
+          <FareRow key={option.key} option={option} isOutOfPeriod={activeOptions.length === 0} />
         ))}
-      <ListRow title={t('destinations.showDetails')} onPress={onShowDetails} testID="pin-details" />
+      <ListRow
+        title={t('destinations.showDetails')}
+        subtitle={options.length === 0 ? t('destinations.fare.empty') : undefined}
+        onPress={onShowDetails}
+        testID="pin-details"
+      />
     </ListGroup>
   );
 }

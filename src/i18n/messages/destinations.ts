@@ -4,6 +4,8 @@ export const destinations = defineMessages({
   en: {
     title: 'Destination',
     search: 'Destination or town',
+    listTitle: 'All destinations',
+    listHint: 'With today’s guide price for an adult',
     nearMe: 'Near me',
     locating: 'Locating …',
     recent: 'Recently visited',
@@ -87,6 +89,8 @@ export const destinations = defineMessages({
   de: {
     title: 'Ziel',
     search: 'Ziel oder Ort',
+    listTitle: 'Alle Ziele',
+    listHint: 'Mit aktuellem Richtpreis für Erwachsene',
     nearMe: 'In der Nähe',
     locating: 'Ortung läuft …',
     recent: 'Zuletzt besucht',
