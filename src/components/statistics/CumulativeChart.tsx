@@ -17,7 +17,7 @@ import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend, type LegendItem } from './ChartLegend';
-import type { StatisticsScope } from './statisticsScope';
+import type { ChartScope } from './statisticsScope';
 import { useChartAxes } from './useChartAxes';
 
 const CHART_HEIGHT = 180;
@@ -26,7 +26,7 @@ const RANGE_OPACITY = 0.2;
 /** Keeps the axis steps at whole euros. */
 const MIN_AXIS_CENTS = 500;
 
-interface CumulativeChartProps extends StatisticsScope {
+interface CumulativeChartProps extends ChartScope {
   today: IsoDate;
   projection: Projection | undefined;
   previousLedger: Ledger | undefined;
@@ -40,6 +40,7 @@ export function CumulativeChart({
   today,
   projection,
   previousLedger,
+  cardWidth,
 }: CumulativeChartProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -66,6 +67,7 @@ export function CumulativeChart({
       ({ date }) => sumTotalsUntil(previousLedger, subtractYear(date), profileId).savedAmountCents,
     );
   const axes = useChartAxes(
+    cardWidth,
     Math.max(
       MIN_AXIS_CENTS,
       passPriceCents,

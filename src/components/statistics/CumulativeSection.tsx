@@ -13,9 +13,9 @@ import { Column } from '../ui/Layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { CumulativeChart } from './CumulativeChart';
-import type { StatisticsScope } from './statisticsScope';
+import type { ChartScope } from './statisticsScope';
 
-export function CumulativeSection(scope: StatisticsScope) {
+export function CumulativeSection(scope: ChartScope) {
   const { season, seasonPasses, ledger, profileId, savings } = scope;
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);

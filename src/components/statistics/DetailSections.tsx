@@ -1,22 +1,23 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { sizes } from '../../config/tokens';
 import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
 import { useProGate } from '../../hooks/useProGate';
 import { CoverageSection } from '../insights/CoverageSection';
 import { InsightLinks } from '../insights/InsightLinks';
 import { ProPromotionCard } from '../pro/ProPromotionCard';
+import { Column } from '../ui/Layout';
 import { CumulativeSection } from './CumulativeSection';
 import { MonthlySection } from './MonthlySection';
 import { RoiComparisonSection } from './RoiComparisonSection';
-import type { StatisticsScope } from './statisticsScope';
+import type { ChartScope, StatisticsScope } from './statisticsScope';
 import { TopDestinationSection } from './TopDestinationSection';
 
-/** Mounted after the first frame, so that evaluating the chart library does not delay the figures. */
-export const DetailSections = memo(function DetailSections(scope: StatisticsScope) {
+function SectionList(scope: ChartScope) {
   const { t } = useTranslation();
   const { isLocked } = useProGate();
-  if (!useIsFirstFramePainted()) return null;
   return (
     <>
       <ProPromotionCard title={t('statistics.proTitle')} message={t('statistics.proMessage')} />
@@ -31,5 +32,20 @@ export const DetailSections = memo(function DetailSections(scope: StatisticsScop
       <InsightLinks {...scope} />
       <CoverageSection {...scope} />
     </>
+  );
+}
+
+/** Filled after the first frame, so that evaluating the chart library does not delay the figures. */
+export const DetailSections = memo(function DetailSections(scope: StatisticsScope) {
+  const isFirstFramePainted = useIsFirstFramePainted();
+  const [cardWidth, setCardWidth] = useState(useWindowDimensions().width - 2 * sizes.screenMargin);
+  return (
+    <Column
+      gap="lg"
+      // A hidden screen reports a width of 0.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCardWidth(layout.width)}
+    >
+      {isFirstFramePainted && <SectionList {...scope} cardWidth={cardWidth} />}
+    </Column>
   );
 });

@@ -9,20 +9,24 @@ import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
-import type { StatisticsScope } from './statisticsScope';
+import type { ChartScope } from './statisticsScope';
 import { useChartAxes } from './useChartAxes';
 
 const CHART_HEIGHT = 130;
 const BAR_WIDTH_RATIO = 0.64;
 const BAR_RADIUS = 5;
 
-export function MonthlySection({ season, ledger, profileId }: StatisticsScope) {
+export function MonthlySection({ season, ledger, profileId, cardWidth }: ChartScope) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatAmount, formatMonth, formatNumber } = useFormatters();
   const months = buildMonthlySeries(ledger, season, profileId);
   const bestMonth = findBestMonth(ledger, profileId);
-  const axes = useChartAxes(Math.max(...months.map(({ visitCount }) => visitCount)), formatNumber);
+  const axes = useChartAxes(
+    cardWidth,
+    Math.max(...months.map(({ visitCount }) => visitCount)),
+    formatNumber,
+  );
   const monthWidth = axes.width / months.length;
   const barSpacing = monthWidth * (1 - BAR_WIDTH_RATIO);
   const summary = months

@@ -11,3 +11,8 @@ export interface StatisticsScope {
   profileId: string | undefined;
   savings: Savings;
 }
+
+export interface ChartScope extends StatisticsScope {
+  /** The outer width of the card that holds the chart. */
+  cardWidth: number;
+}

@@ -1,23 +1,25 @@
-import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { fontFamilies, sizes, spacing } from '../../config/tokens';
+import { fontFamilies, spacing } from '../../config/tokens';
 import { calculateAxisScale } from '../../domain/statistics/chartSeries';
 
 export const AXIS_FONT_SIZE = 11;
 const AXIS_CHARACTER_WIDTH = 7;
-/** The screen margin plus the padding and border of a `Card`, on both sides. */
-const HORIZONTAL_INSET = 2 * (sizes.screenMargin + spacing.md + 1);
+/** The padding and border of a `Card`, on both sides. */
+const HORIZONTAL_INSET = 2 * (spacing.md + 1);
 
 /** Returns the gifted-charts props for a chart that fills a card, with a value axis from 0. */
-export function useChartAxes(maximumValue: number, formatValue: (value: number) => string) {
+export function useChartAxes(
+  cardWidth: number,
+  maximumValue: number,
+  formatValue: (value: number) => string,
+) {
   const { colors } = useTheme();
-  const { width: windowWidth } = useWindowDimensions();
   const { stepValue, stepCount } = calculateAxisScale(maximumValue);
   const maxValue = stepValue * stepCount;
   const yAxisLabelWidth = formatValue(maxValue).length * AXIS_CHARACTER_WIDTH + spacing.xs;
   return {
-    width: windowWidth - HORIZONTAL_INSET - yAxisLabelWidth,
+    width: cardWidth - HORIZONTAL_INSET - yAxisLabelWidth,
     maxValue,
     noOfSections: stepCount,
     yAxisLabelWidth,

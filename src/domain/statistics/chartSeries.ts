@@ -60,7 +60,7 @@ export function buildMonthlySeries(
   return series.slice(endIndex - MAX_MONTH_COUNT, endIndex);
 }
 
-export interface AxisScale {
+interface AxisScale {
   stepValue: number;
   stepCount: number;
 }
