@@ -19,7 +19,7 @@ export function VisitDraftRecovery() {
     const recovery = await store.dispatch(recoverVisitForm());
     if (!recovery) return;
     const { visitId } = recovery.draft;
-    if (recovery.isEditing) navigation.navigate('VisitEdit', { visitId });
+    if (recovery.isEditing) navigation.navigate('VisitEdit', { visitId, draftId: visitId });
     else navigation.navigate('VisitCreate', { draftId: visitId });
     if (recovery.hasPhotoFailed) showToast({ tone: 'error', message: t('photos.failed') });
   }

@@ -21,20 +21,30 @@ interface VisitFormProps {
   initialDraft: VisitDraft;
   /** The stored visit that the form edits. */
   original?: Visit;
+  /** See `DraftSource.draftId`. That draft replaces `initialDraft`. */
+  draftId: string | undefined;
   renderActions?: (disableDiscardGuard: () => void) => ReactNode;
 }
 
-export function VisitForm({ title, initialDraft, original, renderActions }: VisitFormProps) {
+export function VisitForm({
+  title,
+  initialDraft,
+  original,
+  draftId,
+  renderActions,
+}: VisitFormProps) {
   const { t } = useTranslation();
-  const form = useVisitForm(initialDraft, original);
+  const form = useVisitForm(initialDraft, original, draftId);
   const photo = useVisitPhoto(form);
   const { draft, quote, updateDraft } = form;
   const [isPickingDestination, setIsPickingDestination] = useState(false);
   const [isMissingInputShown, setIsMissingInputShown] = useState(false);
 
   function selectDestination(destinationId: string): void {
+    const productKey =
+      destinationId === initialDraft.destinationId ? initialDraft.productKey : null;
     if (destinationId !== draft.destinationId)
-      updateDraft({ destinationId, productKey: null, attendees: clearTypedAmounts(draft) });
+      updateDraft({ destinationId, productKey, attendees: clearTypedAmounts(draft) });
     setIsPickingDestination(false);
   }
 

@@ -14,21 +14,26 @@ import { useDiscardGuard } from '../useDiscardGuard';
 import { useErrorHandler } from '../useErrorHandler';
 import { isDeepEqual } from './isDeepEqual';
 
-/** Takes over the draft of `visitId` that was pending at a restart, and removes it from storage. */
-function useRecoveredDraft(visitId: string): VisitDraft | undefined {
+/** Takes over the draft that was pending at a restart, and removes it from storage. */
+function useRecoveredDraft(draftId: string | undefined): VisitDraft | undefined {
   const store = useAppStore();
   const handleError = useErrorHandler();
-  const [draft] = useState(() => selectRecoveredDraft(store.getState(), visitId));
+  const [draft] = useState(() => selectRecoveredDraft(store.getState(), draftId));
   useEffect(() => {
     if (draft) store.dispatch(updatePendingVisitForm({ form: null })).catch(handleError);
   }, [draft, handleError, store]);
   return draft;
 }
 
-export function useVisitForm(initialDraft: VisitDraft, original: Visit | undefined) {
+export function useVisitForm(
+  initialDraft: VisitDraft,
+  original: Visit | undefined,
+  draftId: string | undefined,
+) {
   const [pristineDraft] = useState(initialDraft);
+  const recoveredDraft = useRecoveredDraft(draftId);
   const { control, handleSubmit, setValues } = useForm({
-    defaultValues: useRecoveredDraft(pristineDraft.visitId) ?? pristineDraft,
+    defaultValues: recoveredDraft ?? pristineDraft,
     resolver: zodResolver(visitFormSchema),
     mode: 'onChange',
   });
@@ -38,7 +43,9 @@ export function useVisitForm(initialDraft: VisitDraft, original: Visit | undefin
     (state) => selectVisitQuote(state, draft, destination, original),
     isDeepEqual,
   );
-  const disableDiscardGuard = useDiscardGuard(!isDeepEqual(pristineDraft, draft));
+  const disableDiscardGuard = useDiscardGuard(
+    recoveredDraft !== undefined || !isDeepEqual(pristineDraft, draft),
+  );
   const updateDraft = (fields: Partial<VisitDraft>) => setValues(fields);
   return { control, handleSubmit, draft, quote, original, updateDraft, disableDiscardGuard };
 }

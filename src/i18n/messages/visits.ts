@@ -21,7 +21,7 @@ export const visits = defineMessages({
       keepFareHint: 'Fills in your price here next time',
       companion: 'Companion (optional)',
       companionPlaceholder: 'Who else came along?',
-      total: 'Saved',
+      total: 'Savings',
       missing: {
         attendee: 'Choose at least one person.',
         amount: 'Enter a valid amount for each person.',
@@ -138,7 +138,7 @@ export const visits = defineMessages({
       keepFareHint: 'Dein Preis steht hier nächstes Mal schon drin',
       companion: 'Begleitung (optional)',
       companionPlaceholder: 'Wer war noch mit?',
-      total: 'Gespart',
+      total: 'Ersparnis',
       missing: {
         attendee: 'Wähle mindestens eine Person.',
         amount: 'Gib für jede Person einen gültigen Betrag ein.',

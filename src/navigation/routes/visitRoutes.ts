@@ -5,7 +5,7 @@ import type { RouteDefinitions } from '../routeTypes';
 
 export type VisitParamList = {
   VisitCreate: DraftSource | undefined;
-  VisitEdit: { visitId: string };
+  VisitEdit: { visitId: string } & Pick<DraftSource, 'draftId'>;
 };
 
 export const visitRoutes: RouteDefinitions<keyof VisitParamList> = {

@@ -80,7 +80,8 @@ export function VisitEditScreen({ navigation, route }: RootScreenProps<'VisitEdi
   }
   return (
     <VisitForm
-      key={visit.id}
+      key={`${visit.id}/${route.params.draftId}`}
+      draftId={route.params.draftId}
       title={t('visits.editTitle')}
       initialDraft={createEditDraft(visit)}
       original={visit}

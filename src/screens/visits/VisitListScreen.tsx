@@ -6,12 +6,13 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { VisitFilterBar } from '../../components/visits/VisitFilterBar';
 import { VisitMergeSheet } from '../../components/visits/VisitMergeSheet';
 import { VisitMonthHeader } from '../../components/visits/VisitMonthHeader';
 import { VisitRow } from '../../components/visits/VisitRow';
-import { radii, sizes, spacing } from '../../config/tokens';
+import { sizes, spacing } from '../../config/tokens';
 import type { Visit } from '../../domain/records';
 import { buildVisitList, type VisitFilter } from '../../domain/visits/visitList';
 import { createStyleHook } from '../../hooks/createStyleHook';
@@ -62,9 +63,12 @@ export function VisitListScreen() {
   }
   return (
     <Screen isScrollable={false}>
-      <View style={styles.filters}>
-        <VisitFilterBar filter={filter} onChange={setFilter} />
-      </View>
+      <Row gap="xl" style={styles.toolbar}>
+        <View style={styles.filterBar}>
+          <VisitFilterBar filter={filter} onChange={setFilter} />
+        </View>
+        <IconButton {...addAction} variant="plain" color="onAccent" style={styles.addButton} />
+      </Row>
       <FlashList
         key={`${filter.profileId}/${filter.category}`}
         data={items}
@@ -75,7 +79,7 @@ export function VisitListScreen() {
         onEndReachedThreshold={2}
         contentContainerStyle={{
           paddingHorizontal: sizes.screenMargin,
-          paddingBottom: bottomInset + sizes.control,
+          paddingBottom: bottomInset,
         }}
         renderItem={({ item }) =>
           item.type === 'month' ? (
@@ -98,14 +102,6 @@ export function VisitListScreen() {
           />
         }
       />
-      {items.length > 0 && (
-        <IconButton
-          {...addAction}
-          variant="plain"
-          color="onAccent"
-          style={[styles.addButton, { bottom: bottomInset }]}
-        />
-      )}
       {visitsToMerge && (
         <VisitMergeSheet visits={visitsToMerge} onClose={() => setVisitsToMerge(undefined)} />
       )}
@@ -114,18 +110,11 @@ export function VisitListScreen() {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  filters: {
+  toolbar: {
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
   },
-  addButton: {
-    position: 'absolute',
-    right: sizes.screenMargin,
-    width: sizes.control,
-    height: sizes.control,
-    borderRadius: radii.button,
-    backgroundColor: colors.accent,
-    boxShadow: `0 4px 14px ${colors.shadow}`,
-  },
+  filterBar: { flex: 1 },
+  addButton: { backgroundColor: colors.accent },
 }));

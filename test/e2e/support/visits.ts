@@ -39,3 +39,10 @@ export async function logVisit(page: Page, input: VisitInput) {
   await fillVisitForm(page, input);
   await saveVisitForm(page);
 }
+
+/** Picks `buffer` from the photo library of the open visit form. */
+export async function pickVisitPhoto(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByTestId('visit-photo-library').click();
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
