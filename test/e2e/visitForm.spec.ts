@@ -32,7 +32,7 @@ test('acceptance check 4: a shared visit credits each profile with its own fare'
     ['Ben', '€0'],
   ]) {
     await page.getByRole('radio', { name }).click();
-    await expect(page.getByTestId('statistics-total')).toHaveText(expectedTotal);
+    await expect(page.getByTestId('statistics-saved-total')).toHaveText(expectedTotal);
   }
 });
 

@@ -53,6 +53,9 @@ export function VisitForm({
       <DestinationStep onSelect={selectDestination} onBack={() => setIsPickingDestination(false)} />
     );
   }
+  // A visit that is opened from Memories shows its photo without scrolling.
+  const isPhotoFirst = form.pristineDraft.photoId !== null;
+  const photoField = <VisitPhotoField form={form} photo={photo} />;
   return (
     <Screen
       title={title}
@@ -66,6 +69,7 @@ export function VisitForm({
       }
       testID="visit-form"
     >
+      {isPhotoFirst && photoField}
       <VisitDestinationCard
         destination={quote.destination}
         action={{ label: t('visits.form.change'), onPress: () => setIsPickingDestination(true) }}
@@ -75,7 +79,7 @@ export function VisitForm({
       <ProductField form={form} />
       <AttendeeFields form={form} isMissingInputShown={isMissingInputShown} />
       <CompanionField form={form} />
-      <VisitPhotoField form={form} photo={photo} />
+      {!isPhotoFirst && photoField}
     </Screen>
   );
 }

@@ -47,7 +47,16 @@ export function useVisitForm(
     recoveredDraft !== undefined || !isDeepEqual(pristineDraft, draft),
   );
   const updateDraft = (fields: Partial<VisitDraft>) => setValues(fields);
-  return { control, handleSubmit, draft, quote, original, updateDraft, disableDiscardGuard };
+  return {
+    control,
+    handleSubmit,
+    pristineDraft,
+    draft,
+    quote,
+    original,
+    updateDraft,
+    disableDiscardGuard,
+  };
 }
 
 export type VisitFormState = ReturnType<typeof useVisitForm>;
