@@ -11,7 +11,11 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-/** A virtualised list of cards within the screen margins, clear of the tab bar. */
+/**
+ * A virtualised list of cards within the screen margins, clear of the tab bar. Remount it when `data`
+ * stops being empty: on a hidden screen FlashList measures rows as 0, after which its estimated row
+ * height can be negative and it renders no first row.
+ */
 export function CardList<Item>(props: FlashListProps<Item>) {
   const paddingBottom = useBottomInset();
   return (

@@ -22,6 +22,19 @@ import { CardList } from './CardList';
 import { MonthCalendar } from './MonthCalendar';
 import { TripCard } from './TripCard';
 
+function DayHeading({ date, isEmpty }: { date: IsoDate; isEmpty: boolean }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <Column gap="xxs">
+      <Text variant="subheading" role="heading" aria-level={2}>
+        {formatDate(date, 'full')}
+      </Text>
+      {isEmpty && <Text color="textMuted">{t('trips.month.emptyDay')}</Text>}
+    </Column>
+  );
+}
+
 function VisitCard({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -44,29 +57,24 @@ function VisitCard({ visit }: { visit: Visit }) {
 export function TripMonthView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   const date = selectedDate ?? today;
   const trips = useAppSelector((state) => selectTripsByDate(state).get(date)) ?? [];
   const visits = useAppSelector((state) => selectDayLedger(state, date)?.visits) ?? [];
+  const records = [...trips, ...visits];
   return (
     <CardList
-      data={[...trips, ...visits]}
-      keyExtractor={getRecordKey}
-      getItemType={({ kind }) => kind}
-      renderItem={({ item }) =>
-        item.kind === 'trip' ? <TripCard trip={item} /> : <VisitCard visit={item} />
-      }
-      ListHeaderComponent={
-        <Column gap="lg" style={styles.header}>
-          <MonthCalendar selectedDate={date} onSelect={setSelectedDate} />
-          <Text variant="subheading" role="heading" aria-level={2}>
-            {formatDate(date, 'full')}
-          </Text>
-        </Column>
-      }
-      ListEmptyComponent={<Text color="textMuted">{t('trips.month.emptyDay')}</Text>}
+      data={[date, ...records]}
+      keyExtractor={(item) => (typeof item === 'string' ? item : getRecordKey(item))}
+      getItemType={(item) => (typeof item === 'string' ? 'heading' : item.kind)}
+      renderItem={({ item }) => {
+        if (typeof item === 'string')
+          return <DayHeading date={item} isEmpty={records.length === 0} />;
+        return item.kind === 'trip' ? <TripCard trip={item} /> : <VisitCard visit={item} />;
+      }}
+      ListHeaderComponent={<MonthCalendar selectedDate={date} onSelect={setSelectedDate} />}
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={
         date >= today ? (
           <Button
@@ -83,6 +91,6 @@ export function TripMonthView() {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.lg },
   action: { marginTop: spacing.sm },
 });

@@ -36,6 +36,7 @@ export function useNotificationAccess(): NotificationAccess {
     queryKey: ['notificationPermission'],
     queryFn: () => notifications.hasPermission(),
     networkMode: 'always',
+    gcTime: Infinity,
   });
   useForegroundEffect(() => void refetch());
 

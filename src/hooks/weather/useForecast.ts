@@ -50,6 +50,8 @@ export function useForecast(target: ForecastTarget): ForecastResult {
     // The reported connection state can be wrong, so the request is attempted regardless.
     networkMode: 'offlineFirst',
     retry: false,
+    // The store holds the cache.
+    gcTime: 0,
   });
 
   function refetchForecast(): void {
