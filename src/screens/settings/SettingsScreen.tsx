@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SyncSettingsRow } from '../../components/account/SyncSettingsRow';
 import { DesignPicker } from '../../components/designs/DesignPicker';
+import { ProPromotionCard } from '../../components/pro/ProPromotionCard';
 import { AppearanceFields } from '../../components/settings/AppearanceFields';
 import { DataSettingsRow } from '../../components/transfer/DataSettingsRow';
 import { NotificationSettingsRow } from '../../components/trips/NotificationSettingsRow';
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const proUnlocked = useAppSelector(selectProUnlocked);
   return (
     <Screen title={t('settings.title')}>
+      <ProPromotionCard />
       <Section title={t('settings.general')}>
         <ListGroup>
           <SyncSettingsRow />

@@ -1,0 +1,31 @@
+import { createSequentialId } from '../../../dev/scenarios/createRandom';
+
+/** The path of every screen in the `demo` scenario. */
+export const SCREEN_PATHS = {
+  home: '/',
+  visits: '/visits',
+  'visit-new': '/visits/new',
+  visit: `/visits/${createSequentialId(2026, 52)}`,
+  memories: '/memories',
+  map: '/map',
+  destinations: '/destinations',
+  destination: '/destinations/ischgl',
+  discounts: '/discounts',
+  trips: '/trips',
+  'trip-new': '/trips/new',
+  trip: `/trips/${createSequentialId(4, 0)}`,
+  statistics: '/statistics',
+  entries: '/entries',
+  season: '/season',
+  'season-new': '/season/new',
+  'season-review': '/season/season-2025/review',
+  'season-card': '/season/card',
+  profiles: '/profiles',
+  pro: '/pro',
+  settings: '/settings',
+  data: '/settings/data',
+  account: '/settings/account',
+  help: '/help',
+  privacy: '/privacy',
+  about: '/about',
+};
