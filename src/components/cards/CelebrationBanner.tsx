@@ -37,7 +37,6 @@ export function CelebrationBanner({ seasonId }: { seasonId: string }) {
   return (
     <View aria-live="polite">
       <Banner
-        tone="success"
         icon="trophy"
         title={t('cards.celebration.title', { count: passCount })}
         message={t('cards.celebration.message')}

@@ -74,8 +74,15 @@ export function HeroCard({ seasonId }: { seasonId: string }) {
   );
 }
 
-const useStyles = createStyleHook(({ design }) => ({
-  card: { borderRadius: radii.sheet, overflow: 'hidden', backgroundColor: getGroundColor(design) },
+const useStyles = createStyleHook(({ design, mode, colors }) => ({
+  card: {
+    borderRadius: radii.sheet,
+    // The scene's foreground is as dark as a dark background.
+    borderWidth: mode === 'dark' ? 1 : 0,
+    borderColor: colors.border,
+    overflow: 'hidden',
+    backgroundColor: getGroundColor(design),
+  },
   scene: { minHeight: SCENE_HEIGHT.minimum, maxHeight: SCENE_HEIGHT.maximum, padding: spacing.lg },
   // Overlaps only the scene's dark foreground; wrapped text extends the card downwards.
   footer: { marginTop: -48, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

@@ -78,7 +78,7 @@ export function BadgeTemplate() {
             gap: toPoints(16, 12),
           }}
         >
-          <Emblem size={toPoints(212, 146)} />
+          <Emblem size={toPoints(200, 146)} />
           <CardHeadline
             size={toPoints(50, 44)}
             width={toPoints(288, 146)}

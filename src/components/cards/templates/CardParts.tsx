@@ -61,17 +61,11 @@ export function CardHeadline({
   );
 }
 
-/** The figures other than the headline: in columns on a story, flowing on a square. */
-export function CardDetails({
-  color,
-  labelColor = color,
-  width,
-  isCentered,
-  columnCount = 3,
-}: PartProps & { columnCount?: number }) {
+/** The figures other than the headline: in two columns on a story, flowing on a square. */
+export function CardDetails({ color, labelColor = color, width, isCentered }: PartProps) {
   const { details, format, toPoints } = useCard();
   const columnGap = toPoints(12, 16);
-  const minWidth = format === 'story' ? width / columnCount - columnGap : undefined;
+  const minWidth = format === 'story' ? width / 2 - columnGap : undefined;
   return (
     <View
       style={{

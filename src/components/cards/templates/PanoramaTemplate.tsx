@@ -13,14 +13,14 @@ export function PanoramaTemplate() {
   const paddingHorizontal = toPoints(28, 22);
   return (
     <View style={{ flex: 1, backgroundColor: getGroundColor(design) }}>
-      <View style={{ flex: 1, paddingHorizontal, paddingTop: toPoints(80, 18) }}>
+      <View style={{ flex: 1, paddingHorizontal, paddingTop: toPoints(64, 18) }}>
         <HeroIllustration />
         <CardHeadline size={toPoints(80, 44)} width={toPoints(304, 210)} color="onHero" />
       </View>
       <View
         style={{
           gap: toPoints(26, 12),
-          marginTop: toPoints(-24, -50),
+          marginTop: toPoints(-34, -50),
           paddingHorizontal,
           paddingBottom: toPoints(52, 18),
         }}

@@ -68,7 +68,7 @@ export function TicketTemplate() {
           <Path d={PERFORATION_PATH} fill={colors.primary} />
         </Svg>
         <View style={{ gap: toPoints(14), padding, paddingTop: toPoints(4, 0) }}>
-          <CardDetails columnCount={2} width={width} color="text" labelColor="textMuted" />
+          <CardDetails width={width} color="text" labelColor="textMuted" />
           {format === 'story' && (
             <Svg width={width} height={toPoints(24)} viewBox="0 0 260 24">
               <Path d={BARCODE_PATH} fill={colors.text} />
