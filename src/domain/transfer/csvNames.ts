@@ -27,7 +27,12 @@ interface NameResolution {
   profileAssignments: NameAssignment[];
 }
 
-function createNameResolver(matchName: NameMatcher, targets: ReadonlyMap<string, NameTarget>) {
+/** `exportedNames` were written by the app and have no typos, so they match only exactly. */
+function createNameResolver(
+  matchName: NameMatcher,
+  targets: ReadonlyMap<string, NameTarget>,
+  exportedNames: ReadonlySet<string>,
+) {
   const assignmentsByKey = new Map<string, NameAssignment>();
   return {
     listAssignments: () => [...assignmentsByKey.values()],
@@ -37,7 +42,10 @@ function createNameResolver(matchName: NameMatcher, targets: ReadonlyMap<string,
       if (match?.isExact) return match.id;
       const key = getNameKey(text);
       const target: NameTarget =
-        targets.get(key) ?? (match ? { action: 'match', id: match.id } : { action: 'create' });
+        targets.get(key) ??
+        (match && !exportedNames.has(text)
+          ? { action: 'match', id: match.id }
+          : { action: 'create' });
       const assignment = assignmentsByKey.get(key) ?? {
         key,
         text,
@@ -75,6 +83,7 @@ export function resolveNames(
   context: CsvImportContext,
   choices: CsvChoices,
 ): NameResolution {
+  const exportedEntries = entries.filter(({ visitId, profileName }) => visitId && profileName);
   const allDestinations = [...context.destinationsById.values()];
   // The catalog goes first, so that destinations which an import creates cannot alter its next run.
   const destinations = createNameResolver(
@@ -83,10 +92,12 @@ export function resolveNames(
       allDestinations.filter(({ custom }) => custom),
     ]),
     choices.destinationTargets,
+    new Set(exportedEntries.map((entry) => entry.destinationName)),
   );
   const profiles = createNameResolver(
     createProfileMatcher(entries, context),
     choices.profileTargets,
+    new Set(exportedEntries.map((entry) => entry.profileName)),
   );
 
   // Names need not be unique, so a row of an exported visit first tries that visit's own records.

@@ -1,5 +1,6 @@
 import { createDestinationRecord, type Destination } from '../destinations';
-import { addCalendarDays, type IsoDate } from '../isoDate';
+import { proposeSeason } from '../household/seasonProposal';
+import type { IsoDate } from '../isoDate';
 import { createDefaultChange, createSaveChange, type RecordChange } from '../recordChanges';
 import type { Profile, Season, Unstamped } from '../records';
 import { createSeason, findSeasonByDate, getPassYearRange } from '../seasons';
@@ -14,16 +15,12 @@ export interface EntryRecords {
   profile: Unstamped<Profile>;
 }
 
-/** Returns the pass year of `date`, shortened where it would overlap one of `seasons`. */
 function draftSeason(date: IsoDate, seasons: readonly Season[]): Season {
-  const season = { ...createSeason(getPassYearRange(date), seasons), updatedAt: 0 };
-  for (const { startDate, endDate } of seasons) {
-    if (endDate < date && endDate >= season.startDate)
-      season.startDate = addCalendarDays(endDate, 1);
-    if (startDate > date && startDate <= season.endDate)
-      season.endDate = addCalendarDays(startDate, -1);
-  }
-  return season;
+  return {
+    ...createSeason(getPassYearRange(date), seasons),
+    ...proposeSeason(seasons, date, date),
+    updatedAt: 0,
+  };
 }
 
 function draftDestination({

@@ -35,8 +35,10 @@ function cleanCell(cell: string): string {
   return unescapeFormula((quotedText ?? cell).trim());
 }
 
-function countColumnNames(cells: readonly string[]): number {
-  return new Set(cells.flatMap((cell) => columnVocabulary.findEntry(cell)?.value ?? [])).size;
+/** A date column counts threefold, so a title such as `Name;Anna;Preis;789` loses to the header. */
+function scoreHeader(cells: readonly string[]): number {
+  const roles = new Set(cells.flatMap((cell) => columnVocabulary.findEntry(cell)?.value ?? []));
+  return roles.size + (roles.has('date') ? 2 : 0);
 }
 
 export function countValues(cells: readonly string[]): number {
@@ -49,9 +51,9 @@ function isDataRow(cells: readonly string[]): boolean {
 
 /** Returns the index of the row with the most known names, else of the row above the data, else -1. */
 function findHeaderIndex(rows: readonly string[][]): number {
-  const nameCounts = rows.map((cells) => (isDataRow(cells) ? 0 : countColumnNames(cells)));
-  const maxNameCount = Math.max(...nameCounts);
-  if (maxNameCount >= 2) return nameCounts.indexOf(maxNameCount);
+  const scores = rows.map((cells) => (isDataRow(cells) ? 0 : scoreHeader(cells)));
+  const maxScore = Math.max(...scores);
+  if (maxScore >= 2) return scores.indexOf(maxScore);
   const index = rows.findIndex(isDataRow) - 1;
   return countValues(rows[index] ?? []) >= 2 ? index : -1;
 }
@@ -68,7 +70,7 @@ function detectDelimiter(text: string): string {
     const header = rows[findHeaderIndex(rows)] ?? [];
     const dataRows = rows.filter(isDataRow);
     const alignedRows = dataRows.filter((cells) => cells.length === header.length);
-    return countColumnNames(header) + dataRows.length + alignedRows.length;
+    return scoreHeader(header) + dataRows.length + alignedRows.length;
   });
   const delimiter = DELIMITERS[scores.indexOf(Math.max(1, ...scores))];
   if (!delimiter) throw new ImportError('noTable');

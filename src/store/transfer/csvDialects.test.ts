@@ -39,6 +39,7 @@ test.each(
       '\n19',
       `\nFerien\n${createCsv()}\n19`,
     ),
+    'a title that uses column names': `Saison;Winter;Name;Huber;Ticket;Familie;Preis;789\n${CLEAN_CSV}`,
     'upper case': CLEAN_CSV.toUpperCase(),
     'decomposed umlauts': CLEAN_CSV.normalize('NFD'),
     'reversed columns': CLEAN_CSV.replace(/.+/g, (line) => line.split(';').reverse().join(';')),

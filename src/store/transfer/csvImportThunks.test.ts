@@ -131,6 +131,12 @@ test('an edited row moves its visit by visitId, and a copied row becomes a new v
   expect((await importCsvFile(store, csv)).plan.changes).toEqual([]);
 });
 
+test('exported names are created instead of being matched to similar ones', async () => {
+  const store = await createFamilyStore();
+  await importCsvFile(store, 'Datum;Ziel;Person;Betrag;visitId\n1.1.27;Rodelbahn Kühtai;Klara;1;a');
+  expect(describeVisits(store)).toEqual(['2027-01-01 Rodelbahn Kühtai: Klara 100']);
+});
+
 test('missing amounts take the fare until the entry limit is used up, in date order', async () => {
   const store = await createFamilyStore(createVisit({ destinationId: 'ski-arlberg' }));
   const rows = ['22.12.26', '20.12.26', '21.12.26'].map((date) => `${date};Ski Arlberg;Anna;`);
