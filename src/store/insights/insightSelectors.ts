@@ -40,7 +40,7 @@ export const selectPassHolderContext = createSelector(
 );
 
 /** Arguments: `(state, season)`. */
-export const selectPriorYearSeason = createSelector(
+const selectPriorYearSeason = createSelector(
   [selectSeasons, selectSeasonArgument],
   findPriorYearSeason,
 );
