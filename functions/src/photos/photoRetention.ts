@@ -6,13 +6,12 @@ import {
   listReferencedPhotoIds,
   type StoredRecord,
 } from '../../../src/domain/records';
+import { PHOTO_RETENTION_DAYS } from '../../../src/domain/server/photoRetention';
 import type { AccountStore, PhotoExpiry } from '../account/AccountStore';
-
-const RETENTION_DAYS = 30;
 
 /** Firestore's TTL policy deletes a photo document once its `expiresAt` has passed. */
 export function createPhotoExpiry(photoId: string, isReferenced: boolean): PhotoExpiry {
-  return { photoId, expiresAt: isReferenced ? null : addDays(new Date(), RETENTION_DAYS) };
+  return { photoId, expiresAt: isReferenced ? null : addDays(new Date(), PHOTO_RETENTION_DAYS) };
 }
 
 function collectPhotoIds(records: StoredRecord[]): Set<string> {

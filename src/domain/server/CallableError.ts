@@ -44,3 +44,7 @@ export class CallableError extends Error {
     super(message);
   }
 }
+
+export function getErrorReason(error: unknown): CallableErrorReason | undefined {
+  return error instanceof CallableError ? error.reason : undefined;
+}

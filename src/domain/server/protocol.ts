@@ -44,3 +44,9 @@ interface CallableResponses {
 export type CallableName = keyof CallableResponses;
 export type CallableRequest<Name extends CallableName> = z.infer<(typeof requestSchemas)[Name]>;
 export type CallableResponse<Name extends CallableName> = CallableResponses[Name];
+
+/** Calls the server on behalf of one user. Rejects with a `CallableError`. */
+export type CallServer = <Name extends CallableName>(
+  name: Name,
+  request: CallableRequest<Name>,
+) => Promise<CallableResponse<Name>>;

@@ -34,3 +34,15 @@ export async function writeDeviceValue(
     throw new StorageWriteError(error);
   }
 }
+
+/** Removes every device value, unreadable ones included, except those in `retainedNames`. */
+export async function removeDeviceValues(
+  storage: KeyValueStorage,
+  retainedNames: readonly string[],
+): Promise<void> {
+  const retainedKeys = retainedNames.map((name) => DEVICE_VALUE_PREFIX + name);
+  const allKeys = await storage.getAllKeys();
+  await storage.multiRemove(
+    allKeys.filter((key) => key.startsWith(DEVICE_VALUE_PREFIX) && !retainedKeys.includes(key)),
+  );
+}

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { writeDeviceValue } from '../../services/storage/deviceValueStorage';
+import { removeDeviceValues, writeDeviceValue } from '../../services/storage/deviceValueStorage';
 import type { AppThunk, RootState } from '../storeTypes';
-import { deviceValueWritten } from './deviceSlice';
+import { deviceValuesCleared, deviceValueWritten } from './deviceSlice';
 
 interface DeviceValue<Value> {
   selectValue: (state: RootState) => Value;
@@ -34,4 +34,13 @@ export function defineDeviceValue<Value extends object>(
           dispatch(deviceValueWritten({ name, value }));
         }),
   };
+}
+
+/** Resets every device value to its default, except those in `retainedNames`. */
+export function clearDeviceValues(retainedNames: readonly string[]): AppThunk {
+  return (dispatch, _getState, { services, enqueueDeviceWrite }) =>
+    enqueueDeviceWrite(async () => {
+      await removeDeviceValues(services.storage, retainedNames);
+      dispatch(deviceValuesCleared({ retainedNames }));
+    });
 }

@@ -12,7 +12,11 @@ export const deviceSlice = createSlice({
     deviceValueWritten(state, action: PayloadAction<{ name: string; value: object }>) {
       state[action.payload.name] = action.payload.value;
     },
+    deviceValuesCleared(state, action: PayloadAction<{ retainedNames: readonly string[] }>) {
+      for (const name of Object.keys(state))
+        if (!action.payload.retainedNames.includes(name)) delete state[name];
+    },
   },
 });
 
-export const { deviceValueWritten } = deviceSlice.actions;
+export const { deviceValueWritten, deviceValuesCleared } = deviceSlice.actions;
