@@ -6,7 +6,7 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { HeroIllustration } from './HeroIllustration';
 
 /** Width to height of the part of a scene that lies below its highest peak. */
-const LANDSCAPE_ASPECT_RATIO = 1.9;
+const LANDSCAPE_ASPECT_RATIO = 1.8;
 
 /**
  * The design's illustration as a card, with `children` in the sky and `footer` on the foreground,

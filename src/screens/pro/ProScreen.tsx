@@ -4,6 +4,7 @@ import { HeroPanel } from '../../components/designs/HeroPanel';
 import { HelpButton } from '../../components/help/HelpButton';
 import { ProPurchaseActions } from '../../components/pro/ProPurchaseActions';
 import { Icon, type IconName } from '../../components/ui/Icon';
+import { Column, Row } from '../../components/ui/Layout';
 import { ListGroup, ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -36,7 +37,6 @@ export function ProScreen({ navigation }: RootScreenProps<'Pro'>) {
   return (
     <Screen
       title={t('pro.title')}
-      actions={<HelpButton topic="pro" />}
       footer={<ProPurchaseActions proUnlocked={proUnlocked} onUnlock={handleUnlock} />}
       testID="pro-screen"
     >
@@ -62,9 +62,14 @@ export function ProScreen({ navigation }: RootScreenProps<'Pro'>) {
           />
         ))}
       </ListGroup>
-      <Text variant="caption" color="textMuted" align="center">
-        {t('pro.freeTier')}
-      </Text>
+      <Row>
+        <Column fill>
+          <Text variant="caption" color="textMuted">
+            {t('pro.freeTier')}
+          </Text>
+        </Column>
+        <HelpButton topic="pro" />
+      </Row>
     </Screen>
   );
 }
