@@ -46,7 +46,8 @@ function createFormatters(language: Language): Formatters {
   const dateFormats: Partial<Record<DateFormatName, Intl.DateTimeFormat>> = {};
 
   const createNumberFormat = (digitCount: number, options?: Intl.NumberFormatOptions) =>
-    new Intl.NumberFormat(locale, {
+    // de-AT groups amounts with points but other numbers with spaces; `de` uses points.
+    new Intl.NumberFormat(options ? locale : language, {
       minimumFractionDigits: digitCount,
       maximumFractionDigits: digitCount,
       ...options,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -25,6 +26,9 @@ export function Sheet({ title, onClose, footer, children, testID }: SheetProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal would otherwise cover a screen that opens from it, such as Pro.
+  const isScreenFocused = useIsFocused();
+  if (!isScreenFocused) return null;
   return (
     <Overlay label={title} justify="flex-end" onClose={onClose}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]} testID={testID}>

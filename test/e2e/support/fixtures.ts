@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { TEST_NOW } from '../../helpers/clock';
+import { setOnlineState } from './onlineState';
 
 type LaunchParameters = Record<string, string | number>;
 
@@ -10,6 +11,7 @@ export async function openApp(
   path = '/',
   { now = TEST_NOW, ...parameters }: LaunchParameters = {},
 ) {
+  await setOnlineState(page, true);
   await page.clock.setSystemTime(new Date(now));
   await page.goto(`${path}?${new URLSearchParams({ language: 'en', ...parameters })}`);
   await page.locator('#root').getByRole('button').first().waitFor({ state: 'attached' });
