@@ -8,6 +8,8 @@ export const settingsSchema = z.object({
   /** Null follows the device language. */
   language: z.enum(LANGUAGES).nullable(),
   notifications: z.boolean(),
+  /** Applies only while `notifications` is on. */
+  isDailyTipEnabled: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -3,23 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { updateSettings } from '../../store/device/settings';
-import {
-  selectDailyTipSetting,
-  updateDailyTipSetting,
-} from '../../store/notifications/notificationSettings';
+import { selectSettings, updateSettings } from '../../store/device/settings';
 import { SwitchRow } from '../ui/ListRow';
 
 export function NotificationSettingsRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isLocked, isActive, enableNotifications } = useNotificationAccess();
-  const dailyTipSetting = useAppSelector(selectDailyTipSetting);
+  const { isDailyTipEnabled } = useAppSelector(selectSettings);
   const [toggleNotifications] = useAsyncAction((isEnabled: boolean) =>
     isEnabled ? enableNotifications() : dispatch(updateSettings({ notifications: false })),
   );
   const [toggleDailyTip] = useAsyncAction((isEnabled: boolean) =>
-    dispatch(updateDailyTipSetting({ isEnabled })),
+    dispatch(updateSettings({ isDailyTipEnabled: isEnabled })),
   );
   return (
     <>
@@ -37,7 +33,7 @@ export function NotificationSettingsRow() {
           title={t('notifications.tip')}
           subtitle={t('notifications.tipTime')}
           icon="bulb-outline"
-          value={dailyTipSetting.isEnabled}
+          value={isDailyTipEnabled}
           onChange={toggleDailyTip}
           testID="settings-daily-tip"
         />

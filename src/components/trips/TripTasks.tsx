@@ -7,10 +7,8 @@ import { useCalendarEventFactory } from '../../hooks/trips/useCalendarEventFacto
 import { useClockValue } from '../../hooks/useClockValue';
 import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useServices } from '../../hooks/useServices';
-import {
-  selectDailyTipSetting,
-  selectNotificationsEnabled,
-} from '../../store/notifications/notificationSettings';
+import { selectSettings } from '../../store/device/settings';
+import { selectNotificationsEnabled } from '../../store/notifications/notificationSettings';
 import { reconcileNotifications } from '../../store/notifications/reconcileNotifications';
 import { selectHasProfile } from '../../store/selectors/profileSelectors';
 import { reconcileCalendarEvents } from '../../store/trips/calendarExports';
@@ -26,7 +24,7 @@ export function TripTasks() {
   const hasProfile = useAppSelector(selectHasProfile);
   const tripTable = useAppSelector(selectTripTable);
   const isEnabled = useAppSelector(selectNotificationsEnabled);
-  const dailyTipSetting = useAppSelector(selectDailyTipSetting);
+  const { isDailyTipEnabled } = useAppSelector(selectSettings);
   const zoneOffset = useClockValue((nowMs) => new Date(nowMs).getTimezoneOffset());
   const [foregroundCount, setForegroundCount] = useState(0);
   useForegroundEffect(() => setForegroundCount((count) => count + 1));
@@ -38,7 +36,7 @@ export function TripTasks() {
 
   useEffect(() => {
     dispatch(reconcileNotifications(texts)).catch(reportError);
-  }, [dispatch, texts, tripTable, isEnabled, dailyTipSetting, zoneOffset, foregroundCount]);
+  }, [dispatch, texts, tripTable, isEnabled, isDailyTipEnabled, zoneOffset, foregroundCount]);
   useEffect(() => {
     dispatch(reconcileCalendarEvents(createEvent)).catch(reportError);
   }, [dispatch, createEvent, tripTable, foregroundCount]);

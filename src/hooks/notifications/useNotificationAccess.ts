@@ -2,10 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { selectSettings, updateSettings } from '../../store/device/settings';
-import {
-  selectNotificationsEnabled,
-  updateDailyTipSetting,
-} from '../../store/notifications/notificationSettings';
+import { selectNotificationsEnabled } from '../../store/notifications/notificationSettings';
 import { useAppSelector, useAppStore } from '../storeHooks';
 import { useFeedback } from '../useFeedback';
 import { useForegroundEffect } from '../useForegroundEffect';
@@ -61,8 +58,9 @@ export function useNotificationAccess(): NotificationAccess {
       if (isLocked) runWithPro();
       if (isLocked || !(await requestPermission())) return false;
       if (selectSettings(store.getState()).notifications) return true;
-      await store.dispatch(updateDailyTipSetting({ isEnabled: !options?.isForReminder }));
-      await store.dispatch(updateSettings({ notifications: true }));
+      await store.dispatch(
+        updateSettings({ notifications: true, isDailyTipEnabled: !options?.isForReminder }),
+      );
       return true;
     },
   };

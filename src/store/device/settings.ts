@@ -9,6 +9,7 @@ export const { selectValue: selectSettings, updateValue: updateSettings } =
     mode: 'system',
     language: null,
     notifications: false,
+    isDailyTipEnabled: true,
   });
 
 /** Without Pro, design 1 applies; the chosen design returns with Pro. */

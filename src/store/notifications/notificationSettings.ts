@@ -1,12 +1,9 @@
-import { defineDeviceValue } from '../device/defineDeviceValue';
 import { selectSettings } from '../device/settings';
 import { selectProUnlocked } from '../pro/proState';
+import { selectHasProfile } from '../selectors/profileSelectors';
 import type { RootState } from '../storeTypes';
 
-/** Applies only while `Settings.notifications` is on. */
-export const { selectValue: selectDailyTipSetting, updateValue: updateDailyTipSetting } =
-  defineDeviceValue('dailyTip', { isEnabled: true });
-
+/** False without a profile, because the settings and Pro outlive the deletion of all data. */
 export function selectNotificationsEnabled(state: RootState): boolean {
-  return selectProUnlocked(state) && selectSettings(state).notifications;
+  return selectProUnlocked(state) && selectSettings(state).notifications && selectHasProfile(state);
 }

@@ -2,11 +2,11 @@ import { createFakeNotificationService } from '../../../dev/fakes/createFakeNoti
 import type { Permission } from '../../../dev/fakes/permissions';
 import { createTestStore } from '../../../test/helpers/createTestStore';
 import { createTrip } from '../../../test/helpers/createTrip';
-import { updateSettings } from '../device/settings';
+import { deleteLocalData } from '../account/sessionThunks';
+import { selectSettings, updateSettings } from '../device/settings';
 import { updateProState } from '../pro/proState';
-import { clearRecords, writeEntries } from '../records/recordThunks';
+import { writeEntries } from '../records/recordThunks';
 import { updateTrip } from '../trips/tripThunks';
-import { updateDailyTipSetting } from './notificationSettings';
 import { reconcileNotifications } from './reconcileNotifications';
 
 const reconciliation = reconcileNotifications({
@@ -19,8 +19,7 @@ async function createStoreWithReminder() {
   const deniedPermissions = new Set<Permission>();
   const notifications = createFakeNotificationService(deniedPermissions);
   const { store } = await createTestStore({ scenario: 'family', services: { notifications } });
-  await store.dispatch(updateSettings({ notifications: true }));
-  await store.dispatch(updateDailyTipSetting({ isEnabled: false }));
+  await store.dispatch(updateSettings({ notifications: true, isDailyTipEnabled: false }));
   await store.dispatch(writeEntries(() => [{ record: createTrip(), isPending: false }]));
   await store.dispatch(reconciliation);
   expect([...notifications.scheduledById.keys()]).toEqual(['trip-trip-1']);
@@ -31,13 +30,25 @@ test.each([
   ['the setting is off', updateSettings({ notifications: false })],
   ['Pro is lost', updateProState({ isGrantedByStore: false })],
   ['the trip is cancelled', updateTrip('trip-1', { status: 'cancelled' })],
-  ['all data is deleted', clearRecords()],
 ])('nothing stays scheduled once %s', async (_condition, thunk) => {
   const { store, notifications } = await createStoreWithReminder();
   await store.dispatch<Promise<unknown>>(thunk);
   await store.dispatch(reconciliation);
   expect(notifications.scheduledById.size).toBe(0);
 });
+
+test.each([true, false])(
+  'deleting all data cancels every notification and retains isDailyTipEnabled: %s',
+  async (isDailyTipEnabled) => {
+    const { store, notifications } = await createStoreWithReminder();
+    await store.dispatch(updateSettings({ isDailyTipEnabled }));
+    await store.dispatch(reconciliation);
+    await store.dispatch(deleteLocalData());
+    await store.dispatch(reconciliation);
+    expect(notifications.scheduledById.size).toBe(0);
+    expect(selectSettings(store.getState())).toMatchObject({ isDailyTipEnabled });
+  },
+);
 
 test('nothing stays scheduled once permission is revoked', async () => {
   const { store, notifications, deniedPermissions } = await createStoreWithReminder();
@@ -49,7 +60,7 @@ test('nothing stays scheduled once permission is revoked', async () => {
 test('concurrent runs schedule each missing notification once and leave the rest', async () => {
   const { store, notifications } = await createStoreWithReminder();
   const scheduleSpy = jest.spyOn(notifications, 'scheduleNotification');
-  await store.dispatch(updateDailyTipSetting({ isEnabled: true }));
+  await store.dispatch(updateSettings({ isDailyTipEnabled: true }));
   await Promise.all([store.dispatch(reconciliation), store.dispatch(reconciliation)]);
   expect(scheduleSpy).toHaveBeenCalledTimes(30);
   expect(notifications.scheduledById.size).toBe(31);

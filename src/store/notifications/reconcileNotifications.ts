@@ -4,9 +4,10 @@ import {
   planNotifications,
   type NotificationTexts,
 } from '../../domain/notifications/planNotifications';
+import { selectSettings } from '../device/settings';
 import type { AppThunk } from '../storeTypes';
 import { selectTrips } from '../trips/tripSelectors';
-import { selectDailyTipSetting, selectNotificationsEnabled } from './notificationSettings';
+import { selectNotificationsEnabled } from './notificationSettings';
 
 const enqueueReconciliation = pLimit(1);
 
@@ -21,7 +22,7 @@ export function reconcileNotifications(texts: NotificationTexts): AppThunk {
       const plan = isActive
         ? planNotifications({
             trips: selectTrips(getState()),
-            isDailyTipEnabled: selectDailyTipSetting(getState()).isEnabled,
+            isDailyTipEnabled: selectSettings(getState()).isDailyTipEnabled,
             texts,
             nowMs: Date.now(),
           })
