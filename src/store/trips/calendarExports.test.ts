@@ -62,6 +62,18 @@ test('an edit without permission is applied once permission returns', async () =
   expect(listEvents()).toEqual([createEvent(movedTrip)]);
 });
 
+test('an event that the calendar rejects does not block the update of another one', async () => {
+  const { store, calendar, receiveRecord, listEvents } = await createStoreWithExport();
+  await receiveRecord({ ...trip, id: 'trip-2' });
+  await store.dispatch(exportTripEvent('trip-2', createEvent(trip)));
+  await store.dispatch(writeEntries(() => [{ record: movedTrip, isPending: false }]));
+  jest.spyOn(calendar, 'updateEvent').mockRejectedValueOnce(new Error('calendar is read-only'));
+  await expect(receiveRecord({ ...movedTrip, id: 'trip-2' })).rejects.toThrow('read-only');
+  // This export is queued behind the remaining update.
+  await store.dispatch(tripExport);
+  expect(listEvents()).toEqual([createEvent(trip), createEvent(movedTrip)]);
+});
+
 test('without a writable calendar the trip is not marked as exported', async () => {
   const { store, services } = await createTestStore();
   jest.spyOn(services.calendar, 'createEvent').mockResolvedValue(null);

@@ -53,17 +53,21 @@ export function exportTripEvent(
  * so the calendar keeps those events.
  */
 export function reconcileCalendarEvents(createEvent: (trip: Trip) => CalendarEvent): AppThunk {
-  return (dispatch, getState, { services: { calendar } }) =>
-    enqueueCalendarTask(async () => {
-      for (const [tripId, previous] of Object.entries(selectExportedEvents(getState()))) {
-        const record = selectTripTable(getState())[tripId];
-        const event = isLiveRecord(record) ? createEvent(record) : undefined;
-        if (shallowEqual(event, previous.event)) continue;
-        if (record && !(await calendar.hasPermission())) continue;
+  return async (dispatch, getState, { services: { calendar } }) => {
+    // Queued, so that the ids include an export that is still running.
+    const tripIds = await enqueueCalendarTask(() => Object.keys(selectExportedEvents(getState())));
+    async function reconcileEvent(tripId: string): Promise<void> {
+      const previous = selectExportedEvents(getState())[tripId];
+      const record = selectTripTable(getState())[tripId];
+      const event = isLiveRecord(record) ? createEvent(record) : undefined;
+      if (!previous || shallowEqual(event, previous.event)) return;
+      if (record && !(await calendar.hasPermission())) return;
 
-        if (record && !event) await calendar.deleteEvent(previous);
-        const isUpdated = event !== undefined && (await calendar.updateEvent(previous, event));
-        await dispatch(setExportedEvent(tripId, isUpdated ? { ...previous, event } : null));
-      }
-    });
+      if (record && !event) await calendar.deleteEvent(previous);
+      const isUpdated = event !== undefined && (await calendar.updateEvent(previous, event));
+      await dispatch(setExportedEvent(tripId, isUpdated ? { ...previous, event } : null));
+    }
+    // One task per event, so that an event that the calendar rejects does not block the others.
+    await Promise.all(tripIds.map((tripId) => enqueueCalendarTask(reconcileEvent, tripId)));
+  };
 }
