@@ -67,10 +67,13 @@ test('fault case 7: at 23:30 before the DST change, only the trip in 7 days has 
   );
 });
 
-test('a failed request can be retried, and a missing value is not shown as 0', async ({ page }) => {
+test('a failed request can be retried while the device reports offline, and a missing value is not shown as 0', async ({
+  page,
+}) => {
   await page.route(FORECAST_URL, (route) => route.abort());
   await openApp(page, '/trips', { ...LAUNCH_PARAMETERS, scenario: 'demo' });
   await expect(page.getByText('The weather service cannot be reached.')).toBeVisible();
+  await setOnlineState(page, false);
   await stubForecast(page, { maxTemp: null, precipProb: 35, weatherCode: null });
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByTestId('forecast-max-temp')).toHaveText('n/a');

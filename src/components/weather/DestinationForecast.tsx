@@ -5,7 +5,6 @@ import { useTheme } from 'styled-components/native';
 import { getCoordinates, type Destination } from '../../domain/destinations';
 import type { IsoDate } from '../../domain/isoDate';
 import { getFirstForecastDate } from '../../domain/weather/forecastRules';
-import { useIsOnline } from '../../hooks/useConnectivity';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useForecast } from '../../hooks/weather/useForecast';
 import { IconButton } from '../ui/IconButton';
@@ -25,7 +24,6 @@ export function DestinationForecast({ destination, date }: DestinationForecastPr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatters();
-  const isOnline = useIsOnline();
   const { status, forecast, refetchForecast } = useForecast({
     destinationId: destination.id,
     coordinates: getCoordinates(destination),
@@ -55,7 +53,7 @@ export function DestinationForecast({ destination, date }: DestinationForecastPr
         </Text>
       </Column>
       {status === 'loading' && <ActivityIndicator color={colors.primaryText} aria-hidden />}
-      {status === 'unreachable' && isOnline && (
+      {status === 'unreachable' && (
         <IconButton icon="refresh" label={t('common.retry')} onPress={refetchForecast} />
       )}
     </Row>
