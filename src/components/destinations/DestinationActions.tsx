@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../config/tokens';
 import { getCoordinates, type Destination } from '../../domain/destinations';
 import { useOpenRoute } from '../../hooks/destinations/useOpenRoute';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
+import { ActionTile } from './ActionTile';
 
 interface DestinationActionsProps {
   destination: Destination;
@@ -20,28 +18,24 @@ export function DestinationActions({ destination, onPlanTrip }: DestinationActio
   const coordinates = getCoordinates(destination);
   // `destinationSchema` admits only http(s) URLs, from the form, an import and sync alike.
   const { website } = destination;
-  const buttonProps = { variant: 'secondary', isCompact: true, style: styles.action } as const;
   return (
     <Row gap="xs" align="stretch">
       {coordinates && (
-        <Button
-          {...buttonProps}
+        <ActionTile
           icon="navigate-outline"
           label={t('destinations.route')}
           onPress={() => openRoute(coordinates)}
           testID="destination-route"
         />
       )}
-      <Button
-        {...buttonProps}
+      <ActionTile
         icon="calendar-outline"
         label={t('destinations.planTrip')}
         onPress={onPlanTrip}
         testID="destination-plan-trip"
       />
       {website !== undefined && (
-        <Button
-          {...buttonProps}
+        <ActionTile
           role="link"
           icon="globe-outline"
           label={t('destinations.website')}
@@ -52,13 +46,3 @@ export function DestinationActions({ destination, onPlanTrip }: DestinationActio
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  action: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'column',
-    gap: 2,
-    paddingHorizontal: spacing.xs,
-  },
-});

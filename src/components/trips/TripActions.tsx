@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { radii, spacing } from '../../config/tokens';
 import { getCoordinates, type Destination } from '../../domain/destinations';
 import type { Trip } from '../../domain/records';
-import { createStyleHook } from '../../hooks/createStyleHook';
 import { useOpenRoute } from '../../hooks/destinations/useOpenRoute';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCalendarEventFactory } from '../../hooks/trips/useCalendarEventFactory';
@@ -12,23 +10,9 @@ import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { exportTripEvent, selectIsTripExported } from '../../store/trips/calendarExports';
+import { ActionTile } from '../destinations/ActionTile';
 import { Banner } from '../ui/Banner';
-import { Icon, type IconName } from '../ui/Icon';
 import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
-import { Touchable, type TouchableProps } from '../ui/Touchable';
-
-function ActionTile({ label, icon, ...props }: TouchableProps & { label: string; icon: IconName }) {
-  const styles = useStyles();
-  return (
-    <Touchable style={styles.tile} {...props}>
-      <Icon name={icon} color="primaryText" />
-      <Text variant="footnoteStrong" color="primaryText" align="center" maxFontSizeMultiplier={1.5}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
 
 /** Hands the trip to other apps: maps, the device calendar and the share sheet. */
 export function TripActions({ trip, destination }: { trip: Trip; destination: Destination }) {
@@ -53,7 +37,7 @@ export function TripActions({ trip, destination }: { trip: Trip; destination: De
       <Row gap="xs" align="stretch">
         {coordinates && (
           <ActionTile
-            label={t('trips.route')}
+            label={t('destinations.route')}
             icon="navigate-outline"
             onPress={() => openRoute(coordinates)}
             testID="trip-route"
@@ -82,15 +66,3 @@ export function TripActions({ trip, destination }: { trip: Trip; destination: De
     </>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingHorizontal: spacing.xxs,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
-    backgroundColor: colors.primarySoft,
-  },
-}));

@@ -7,6 +7,7 @@ import { updateTrip } from '../../store/trips/tripThunks';
 import { useAppStore } from '../storeHooks';
 import { useAsyncAction } from '../useAsyncAction';
 import { useFeedback } from '../useFeedback';
+import { useFormatters } from '../useFormatters';
 import { useUndoToast } from '../useUndoToast';
 
 export function useTripStatusActions(trip: Trip) {
@@ -14,6 +15,7 @@ export function useTripStatusActions(trip: Trip) {
   const navigation = useNavigation();
   const store = useAppStore();
   const { requestChoice } = useFeedback();
+  const { formatDate } = useFormatters();
   const showUndoToast = useUndoToast();
 
   async function setStatus(status: Trip['status'], visitId?: string): Promise<void> {
@@ -27,7 +29,7 @@ export function useTripStatusActions(trip: Trip) {
     const choice = visit
       ? await requestChoice({
           title: t('trips.existingVisit.title'),
-          message: t('trips.existingVisit.message'),
+          message: t('trips.existingVisit.message', { date: formatDate(visit.date, 'dayMonth') }),
           options: [
             { label: t('trips.existingVisit.link'), value: 'link' },
             { label: t('trips.existingVisit.create'), value: 'create' },

@@ -20,7 +20,6 @@ export const trips = defineMessages({
     created: 'Trip planned',
     saved: 'Trip saved',
     open: 'View',
-    route: 'Route',
     destinationDetails: 'Fares and details',
     markDone: 'Mark as done',
     openVisit: 'Open visit',
@@ -66,7 +65,7 @@ export const trips = defineMessages({
     },
     existingVisit: {
       title: 'Visit already logged',
-      message: 'You have a visit to this destination on that day.',
+      message: 'You have a visit to this destination on {{date}}.',
       link: 'Use that visit',
       create: 'Log another visit',
     },
@@ -113,7 +112,6 @@ export const trips = defineMessages({
     created: 'Ausflug geplant',
     saved: 'Ausflug gespeichert',
     open: 'Ansehen',
-    route: 'Route',
     destinationDetails: 'Tarife und Details',
     markDone: 'Als erledigt markieren',
     openVisit: 'Besuch öffnen',
@@ -166,7 +164,7 @@ export const trips = defineMessages({
     },
     existingVisit: {
       title: 'Besuch schon eingetragen',
-      message: 'An diesem Tag gibt es schon einen Besuch bei diesem Ziel.',
+      message: 'Am {{date}} gibt es schon einen Besuch bei diesem Ziel.',
       link: 'Diesen Besuch verwenden',
       create: 'Weiteren Besuch eintragen',
     },

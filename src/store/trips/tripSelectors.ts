@@ -39,9 +39,10 @@ export const selectLatestOverdueTrip = createSelector([selectTrips, selectToday]
   trips.findLast((trip) => getTripState(trip, today) === 'overdue'),
 );
 
-/** Returns a visit that was logged for the date and destination of `trip`. */
+/** Returns a visit to the destination of `trip` on its date, or today for a trip in the future. */
 export function selectMatchingVisit(state: RootState, trip: Trip): Visit | undefined {
-  return selectDayLedger(state, trip.date)?.visits.find(
+  const today = selectToday(state);
+  return selectDayLedger(state, trip.date > today ? today : trip.date)?.visits.find(
     (visit) => visit.destinationId === trip.destinationId,
   );
 }
