@@ -24,8 +24,34 @@ export interface CatalogAttributes {
 }
 
 /** A catalog entry with the user's edits applied, or a custom destination. */
-export interface Destination extends Omit<DestinationRecord, 'kind' | 'updatedAt'> {
+export interface Destination extends Omit<
+  DestinationRecord,
+  'kind' | 'updatedAt' | 'followsCatalog'
+> {
   catalog?: CatalogAttributes;
+}
+
+const EDITABLE_FIELDS = [
+  'name',
+  'category',
+  'town',
+  'lat',
+  'lng',
+  'website',
+  'notes',
+  'entryLimitPerSeason',
+] as const;
+
+function applyRecord(
+  { followsCatalog, ...record }: DestinationRecord,
+  catalogDestination: Destination | undefined,
+): Destination {
+  if (!catalogDestination) return record;
+  return {
+    ...(followsCatalog ? catalogDestination : record),
+    isHidden: record.isHidden ?? catalogDestination.isHidden,
+    catalog: catalogDestination.catalog,
+  };
 }
 
 /** A deleted catalog entry resolves as hidden, because visits from another device may refer to it. */
@@ -39,7 +65,7 @@ export function resolveDestinations(
   for (const record of Object.values(table)) {
     const catalogDestination = destinationsById.get(record.id);
     if (!isTombstone(record))
-      destinationsById.set(record.id, { ...record, catalog: catalogDestination?.catalog });
+      destinationsById.set(record.id, applyRecord(record, catalogDestination));
     else if (catalogDestination)
       destinationsById.set(record.id, { ...catalogDestination, isHidden: true });
   }
@@ -51,6 +77,19 @@ export function createDestinationRecord({
   ...fields
 }: Destination): Unstamped<DestinationRecord> {
   return { ...fields, kind: 'destination' };
+}
+
+/** The details and the visibility each keep following catalog updates while they equal `original`. */
+export function createOverrideRecord(
+  destination: Destination,
+  original: Destination,
+): Unstamped<DestinationRecord> {
+  const { isHidden = false } = destination;
+  return {
+    ...createDestinationRecord(destination),
+    isHidden: isHidden === Boolean(original.isHidden) ? undefined : isHidden,
+    followsCatalog: EDITABLE_FIELDS.every((field) => destination[field] === original[field]),
+  };
 }
 
 export function getCoordinates({ lat, lng }: Destination): Coordinates | undefined {
@@ -66,4 +105,9 @@ export function getPeriod(date: IsoDate, destination?: Destination): Exclude<Per
 
 export function isPeriodActive(period: Period, date: IsoDate, destination?: Destination): boolean {
   return period === 'all_year' || period === getPeriod(date, destination);
+}
+
+/** A custom destination operates all year. */
+export function isInOperatingPeriod(destination: Destination, date: IsoDate): boolean {
+  return isPeriodActive(destination.catalog?.operatingPeriod ?? 'all_year', date, destination);
 }

@@ -88,6 +88,8 @@ export const destinationSchema = z.strictObject({
   entryLimitPerSeason: limitPerSeasonSchema.optional(),
   custom: z.boolean(),
   isHidden: z.boolean().optional(),
+  /** The user left the details of this catalog entry unchanged, so only `isHidden` applies. */
+  followsCatalog: z.boolean().optional(),
 });
 
 export const fareSchema = z.strictObject({

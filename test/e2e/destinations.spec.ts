@@ -66,10 +66,14 @@ test('the picker creates a destination from a search without results and selects
   await expect(page.getByText('Aqua Dome').first()).toBeVisible();
 });
 
-test('an unverified pool shows its hint, and an unknown id shows an empty state', async ({
+test('an unverified outdoor pool shows its hints in January, and an unknown id shows an empty state', async ({
   page,
 }) => {
-  await openApp(page, '/destinations/alpenbad-wattens', { scenario: 'single' });
+  await openApp(page, '/destinations', { scenario: 'single' });
+  const rows = page.getByTestId('destination-row');
+  await expect(rows.filter({ hasText: 'Axamer Lizum' })).not.toContainText('only');
+  await expect(rows.first()).toContainText(/Alpenbad Wattens.*Summer only/);
+  await rows.first().click();
   await expect(page.getByText('could not confirm that the pass is valid here')).toBeVisible();
   await page.goto('/destinations/unknown');
   await expect(page.getByText('Destination not found')).toBeVisible();

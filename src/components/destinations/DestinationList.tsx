@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import { sortByDistance } from '../../domain/explore/distance';
@@ -17,6 +16,11 @@ import { DestinationRow } from './DestinationRow';
 import { FilterChips } from './FilterChips';
 import { ListControls } from './ListControls';
 import { NoSearchResults } from './NoSearchResults';
+
+/** Rows stay mounted within this many viewport heights, the visible one included. */
+const WINDOW_SIZE = 5;
+/** Small batches of off-screen rows leave the JavaScript thread free for a press. */
+const ROWS_PER_BATCH = 5;
 
 interface DestinationListProps {
   onSelect: (destinationId: string) => void;
@@ -60,10 +64,13 @@ export function DestinationList({
     if (!position) await requestPosition();
   });
   const createDestination = () => onCreate(searchText);
-  function selectDestination(destinationId: string) {
-    Keyboard.dismiss();
-    onSelect(destinationId);
-  }
+  const selectDestination = useCallback(
+    (destinationId: string) => {
+      Keyboard.dismiss();
+      onSelect(destinationId);
+    },
+    [onSelect],
+  );
 
   return (
     <>
@@ -91,8 +98,9 @@ export function DestinationList({
         <View style={styles.divider} />
         <FilterChips {...selection} />
       </ListControls>
-      <FlashList
-        // A new result starts at the top, with its rows in reading order instead of recycling order.
+      {/* FlatList renders its first rows in one commit; FlashList measures them in several passes. */}
+      <FlatList
+        // A new result starts at the top.
         key={`${selection.filter}/${origin !== undefined}/${searchText}`}
         data={matches}
         keyExtractor={({ id }) => id}
@@ -116,7 +124,8 @@ export function DestinationList({
             />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={WINDOW_SIZE}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
       />

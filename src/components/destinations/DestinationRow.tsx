@@ -1,6 +1,7 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Coordinates, Destination } from '../../domain/destinations';
+import { isInOperatingPeriod, type Coordinates, type Destination } from '../../domain/destinations';
 import { calculateDistanceMeters } from '../../domain/explore/distance';
 import { findDefaultProduct } from '../../domain/productOptions';
 import { useDistanceText } from '../../hooks/destinations/useDistanceText';
@@ -22,23 +23,33 @@ interface DestinationRowProps {
 }
 
 /** The amount is the adult fare of today's default product. */
-export function DestinationRow({ destination, origin, onSelect }: DestinationRowProps) {
+export const DestinationRow = memo(function DestinationRow({
+  destination,
+  origin,
+  onSelect,
+}: DestinationRowProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const formatDistance = useDistanceText();
-  const { id, name, town, category, entryLimitPerSeason } = destination;
+  const { id, name, town, category, entryLimitPerSeason, catalog } = destination;
+  const today = useAppSelector(selectToday);
   const visitCount = useAppSelector(
     (state) => selectCurrentLedger(state).byDestinationId.get(id)?.visitCount,
   );
   const amountCents = useAppSelector((state) => {
     const options = selectProductOptions(state, selectCurrentSeason(state)?.id, id);
-    return findDefaultProduct(options, destination, selectToday(state))?.faresByTicketType.adult
-      ?.amountCents;
+    return findDefaultProduct(options, destination, today)?.faresByTicketType.adult?.amountCents;
   });
   const distanceMeters = calculateDistanceMeters(origin, destination);
   const details = [
     distanceMeters !== undefined && formatDistance(distanceMeters),
     town ?? t(`common.categorySingular.${category}`),
+    !isInOperatingPeriod(destination, today) &&
+      t(
+        catalog?.operatingPeriod === 'summer'
+          ? 'destinations.summerOnly'
+          : 'destinations.winterOnly',
+      ),
     entryLimitPerSeason && t('destinations.limit', { count: entryLimitPerSeason }),
     visitCount && t('common.visitCount', { count: visitCount }),
   ];
@@ -58,4 +69,4 @@ export function DestinationRow({ destination, origin, onSelect }: DestinationRow
       testID="destination-row"
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../ui/EmptyState';
@@ -8,6 +8,8 @@ import { Screen } from '../ui/Screen';
 export function MissingItemScreen({ area }: { area: 'destinations' | 'discounts' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // After the user deletes the record, the screen stays mounted during its closing transition.
+  if (!useIsFocused()) return null;
   return (
     <Screen title={t(`${area}.title`)}>
       <EmptyState

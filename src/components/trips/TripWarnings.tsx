@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Destination } from '../../domain/destinations';
+import { isInOperatingPeriod, type Destination } from '../../domain/destinations';
 import { countRemainingEntries } from '../../domain/entryLimits';
 import type { IsoDate } from '../../domain/isoDate';
-import { isOutsideOperatingPeriod } from '../../domain/trips/tripRules';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
@@ -31,7 +30,7 @@ export function TripWarnings({ destination, date, profileIds }: TripWarningsProp
     .join(', ');
   return (
     <>
-      {isOutsideOperatingPeriod(destination, date) && (
+      {!isInOperatingPeriod(destination, date) && (
         <Banner tone="warning" message={t('trips.warning.outOfSeason')} />
       )}
       {names !== '' && (

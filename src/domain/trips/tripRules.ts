@@ -1,6 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
 
-import { isPeriodActive, type Destination } from '../destinations';
 import {
   addCalendarDays,
   formatIsoDate,
@@ -37,10 +36,6 @@ export function listSuggestedDates(today: IsoDate): IsoDate[] {
   return Array.from({ length: 9 }, (_, dayCount) => addCalendarDays(today, dayCount)).filter(
     (date, dayCount) => dayCount <= 1 || WEEKEND_DAY_INDEXES.includes(parseIsoDate(date).getDay()),
   );
-}
-
-export function isOutsideOperatingPeriod(destination: Destination, date: IsoDate): boolean {
-  return !isPeriodActive(destination.catalog?.operatingPeriod ?? 'all_year', date, destination);
 }
 
 /** Returns the date to select after paging from `date`: `today` if the new month has it, else the 1st. */

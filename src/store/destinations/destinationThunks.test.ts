@@ -1,5 +1,6 @@
 import { createTestStore } from '../../../test/helpers/createTestStore';
 import { createVisit } from '../../../test/helpers/recordFactories';
+import { resolveDestinations } from '../../domain/destinations';
 import {
   createDestinationFormValues,
   destinationFormSchema,
@@ -163,6 +164,33 @@ test('an edit of a bundled destination keeps its catalog attributes and can clea
     undefined,
     undefined,
   ]);
+});
+
+describe('after a catalog update', () => {
+  const getDestination = () => selectDestination(store.getState(), 'ischgl');
+  const setHidden = (isHidden) => store.dispatch(setDestinationHidden(getDestination(), isHidden));
+  const resolveWithCatalog = (entry) =>
+    resolveDestinations([entry], store.getState().records.tables.destination).get('ischgl');
+
+  test('a destination that was only hidden or shown again has the new details', async () => {
+    const updatedEntry = { ...getDestination(), entryLimitPerSeason: 9 };
+    await setHidden(true);
+    expect(resolveWithCatalog(updatedEntry)).toEqual({ ...updatedEntry, isHidden: true });
+    await setHidden(false);
+    expect(resolveWithCatalog(updatedEntry)).toEqual(updatedEntry);
+    expect(resolveWithCatalog({ ...updatedEntry, isHidden: true }).isHidden).toBe(true);
+  });
+
+  test('an edit applies until the user restores the original details', async () => {
+    const original = getDestination();
+    const updatedEntry = { ...original, entryLimitPerSeason: 9 };
+    await setHidden(true);
+    await submitDestinationForm({ entryLimitPerSeason: '7' }, getDestination());
+    await setHidden(false);
+    expect(resolveWithCatalog(updatedEntry).entryLimitPerSeason).toBe(7);
+    await submitDestinationForm(createDestinationFormValues(original), getDestination());
+    expect(resolveWithCatalog(updatedEntry)).toEqual(updatedEntry);
+  });
 });
 
 test('selectRecentDestinations lists each destination once, latest first', async () => {

@@ -1,4 +1,9 @@
-import { createDestinationRecord, type Destination } from '../../domain/destinations';
+import { catalog } from '../../data/catalog';
+import {
+  createDestinationRecord,
+  createOverrideRecord,
+  type Destination,
+} from '../../domain/destinations';
 import type { DestinationInput } from '../../domain/explore/destinationForm';
 import {
   createProductDeleteChanges,
@@ -14,7 +19,11 @@ import { selectSeasons } from '../selectors/seasonSelectors';
 import type { AppThunk } from '../storeTypes';
 
 function commitDestination(destination: Destination) {
-  return commitChanges([createSaveChange(createDestinationRecord(destination))]);
+  const original = catalog.destinations.find(({ id }) => id === destination.id);
+  const record = original
+    ? createOverrideRecord(destination, original)
+    : createDestinationRecord(destination);
+  return commitChanges([createSaveChange(record)]);
 }
 
 /** Creates a custom destination when `destination` is omitted. Resolves with the destination's id. */
@@ -39,7 +48,7 @@ export function saveDestination(
 }
 
 export function setDestinationHidden(destination: Destination, isHidden: boolean) {
-  return commitDestination({ ...destination, isHidden: isHidden || undefined });
+  return commitDestination({ ...destination, isHidden });
 }
 
 /** Deletes a custom destination and its fares, except those of closed seasons. */
