@@ -3,6 +3,7 @@ import {
   type FakeBillingState,
 } from '../../../dev/fakes/createFakeBillingService';
 import { createTestStore } from '../../../test/helpers/createTestStore';
+import { endSession, startSession } from '../account/sessionThunks';
 import { selectProState, selectProUnlocked, updateProState } from './proState';
 import { purchasePro, restorePro } from './proThunks';
 
@@ -55,4 +56,15 @@ test('a restore from the account records the account as the source', async () =>
     isGrantedByStore: false,
     isGrantedByAccount: true,
   });
+});
+
+test('a restore from the account that is answered after sign-out grants nothing', async () => {
+  const { store, services } = await createBillingStore('single');
+  await store.dispatch(startSession({ uid: 'anna', email: 'anna@example.com' }));
+  services.billing.restore = async () => {
+    await store.dispatch(endSession());
+    return { proUnlocked: true, price: null, source: 'account' };
+  };
+  await expect(store.dispatch(restorePro())).rejects.toMatchObject({ code: 'failed' });
+  expect(selectProUnlocked(store.getState())).toBe(false);
 });

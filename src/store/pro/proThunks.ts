@@ -1,4 +1,5 @@
 import { BillingError } from '../../services/billing/BillingService';
+import { selectUser } from '../account/accountState';
 import type { AppThunk } from '../storeTypes';
 import { selectProUnlocked, updateProState } from './proState';
 
@@ -17,13 +18,16 @@ export function purchasePro(): AppThunk {
  */
 export function restorePro(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
+    const getSessionId = () => selectUser(getState())?.sessionId;
+    const requestSessionId = getSessionId();
     const { proUnlocked, source, receipt = null } = await services.billing.restore();
     await dispatch(
-      updateProState(
-        source === 'account'
-          ? { isGrantedByAccount: proUnlocked }
-          : { isGrantedByStore: proUnlocked, receipt },
-      ),
+      updateProState(() => {
+        if (source !== 'account') return { isGrantedByStore: proUnlocked, receipt };
+        // The account's grant ends at sign-out, so a later response must not write it again.
+        if (getSessionId() !== requestSessionId) throw new BillingError('failed');
+        return { isGrantedByAccount: proUnlocked };
+      }),
     );
     return selectProUnlocked(getState());
   };
