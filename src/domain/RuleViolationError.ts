@@ -2,6 +2,7 @@ export type RuleViolationCode =
   | 'seasonClosed'
   | 'seasonOverlap'
   | 'seasonStrandsVisits'
+  | 'seasonStrandsBonusUses'
   | 'dateInNoSeason'
   | 'dateInFuture'
   | 'profileLimit'

@@ -1,7 +1,8 @@
 import type { CatalogMatch } from './catalog';
 import { TICKET_TYPES, type LocalizedText } from './enums';
+import { groupByKey } from './groupByKey';
 import { getFareSourceId, getSeasonScopedId } from './recordIds';
-import type { FareRecord, RecordTable } from './records';
+import { listLiveRecords, type FareRecord, type RecordTable } from './records';
 import { applySeasonOverrides, type ItemSource } from './seasonOverrides';
 
 /** A fare of one season, from whichever source applies. */
@@ -50,6 +51,19 @@ function createOverridingFare(
   return { ...catalogFare, ...fields, source, priceSeason: catalogPriceSeason ?? copiedFromSeason };
 }
 
+const indexesByTable = new WeakMap<RecordTable<FareRecord>, Map<string, FareRecord[]>>();
+
+/** Groups the live records by season and destination, once per version of the immutable `table`. */
+function getFareIndex(table: RecordTable<FareRecord>): Map<string, FareRecord[]> {
+  const index =
+    indexesByTable.get(table) ??
+    groupByKey(listLiveRecords(table), (fare) =>
+      getSeasonScopedId(fare.seasonId, fare.destinationId),
+    );
+  indexesByTable.set(table, index);
+  return index;
+}
+
 /** Returns the fares of a destination in a season; see `applySeasonOverrides` for the precedence. */
 export function resolveFares(
   catalogMatch: CatalogMatch,
@@ -61,7 +75,7 @@ export function resolveFares(
     catalogItems: listCatalogFares(catalogMatch, seasonId, destinationId),
     isExactCatalog: catalogMatch.isExact,
     table,
-    isInScope: (record) => record.seasonId === seasonId && record.destinationId === destinationId,
+    records: getFareIndex(table).get(getSeasonScopedId(seasonId, destinationId)) ?? [],
     createItem: createOverridingFare,
   });
 }

@@ -5,6 +5,11 @@ export interface RecordChange {
   record: Unstamped<StoredRecord>;
   /** The app generated the content, so it must not outrank a user's edit from any device. */
   isDefault?: boolean;
+  /**
+   * The change follows from an edit of another record. It outranks only the version that it
+   * replaces, so it neither revives a record that another device deleted nor overwrites its edit.
+   */
+  isCascade?: boolean;
 }
 
 export interface RecordTransition {
@@ -29,6 +34,10 @@ export function createDeleteChange(
   return { record: { kind, id, isDeleted: true, ...(mergedIntoId && { mergedIntoId }) } };
 }
 
+export function markAsCascade(change: RecordChange): RecordChange {
+  return { ...change, isCascade: true };
+}
+
 /**
  * Assigns `updatedAt` so that the result outranks `previous` even when the clock is slow.
  * Returns undefined when `change` is a default and a live record exists.
@@ -42,7 +51,8 @@ export function stampChange(
   const minimumUpdatedAt = previous ? previous.updatedAt + 1 : DEFAULT_UPDATED_AT;
   return {
     ...change.record,
-    updatedAt: change.isDefault ? minimumUpdatedAt : Math.max(nowMs, minimumUpdatedAt),
+    updatedAt:
+      change.isDefault || change.isCascade ? minimumUpdatedAt : Math.max(nowMs, minimumUpdatedAt),
   };
 }
 

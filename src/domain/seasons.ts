@@ -1,6 +1,6 @@
 import { getMonthNumber, getYear, type IsoDate } from './isoDate';
 import { compareStrings } from './ordering';
-import { createRandomId, getDefaultSeasonId } from './recordIds';
+import { getDefaultSeasonId } from './recordIds';
 import type { Season, Unstamped } from './records';
 
 export type DateRange = Pick<Season, 'startDate' | 'endDate'>;
@@ -47,15 +47,19 @@ export function formatSeasonLabel(startYear: number): string {
   return `${startYear}/${String(startYear + 1).slice(-2)}`;
 }
 
+/** The id is deterministic and differs from every id in `existingSeasons`. */
 export function createSeason(
   range: DateRange,
   existingSeasons: readonly Pick<Season, 'id'>[],
 ): Unstamped<Season> {
   const startYear = getYear(range.startDate);
   const defaultId = getDefaultSeasonId(startYear);
+  const existingIds = new Set(existingSeasons.map((season) => season.id));
+  let id = defaultId;
+  for (let suffix = 2; existingIds.has(id); suffix += 1) id = `${defaultId}-${suffix}`;
   return {
     kind: 'season',
-    id: existingSeasons.some((season) => season.id === defaultId) ? createRandomId() : defaultId,
+    id,
     label: formatSeasonLabel(startYear),
     startDate: range.startDate,
     endDate: range.endDate,

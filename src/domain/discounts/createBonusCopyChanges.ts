@@ -1,8 +1,9 @@
 import { matchCatalogSeason, type Catalog } from '../catalog';
-import { createDefaultChange, createDeleteChange, type RecordChange } from '../recordChanges';
+import { createDefaultChange, type RecordChange } from '../recordChanges';
 import { getSeasonScopedId, getSourceId } from '../recordIds';
 import { isLiveRecord, type PartnerBonusRecord, type RecordTable, type Season } from '../records';
-import { resolvePartnerBonuses } from './partnerBonuses';
+import { createTombstoneCopyChanges } from '../seasonOverrides';
+import { listCatalogBonuses, resolvePartnerBonuses } from './partnerBonuses';
 
 /**
  * Carries the user's own, edited and deleted bonuses of `sourceSeason` over to `targetSeasonId`.
@@ -15,10 +16,7 @@ export function createBonusCopyChanges(
   targetSeasonId: string,
 ): RecordChange[] {
   const catalogMatch = matchCatalogSeason(catalog, sourceSeason);
-  const bonuses = resolvePartnerBonuses(catalogMatch, table, sourceSeason.id);
-  const liveSourceIds = new Set(bonuses.map(({ id }) => getSourceId(id)));
-
-  const copyChanges = bonuses
+  const copyChanges = resolvePartnerBonuses(catalogMatch, table, sourceSeason.id)
     .filter(({ source }) => source !== 'catalog')
     .map(({ id }) => table[id])
     .filter(isLiveRecord<PartnerBonusRecord>)
@@ -30,14 +28,6 @@ export function createBonusCopyChanges(
         copiedFromSeason: record.copiedFromSeason ?? sourceSeason.label,
       }),
     );
-  const deleteChanges = catalogMatch.catalogSeason.partnerBonuses
-    .filter(({ sourceId }) => !liveSourceIds.has(sourceId))
-    .map(({ sourceId }) => ({
-      ...createDeleteChange({
-        kind: 'partnerBonus',
-        id: getSeasonScopedId(targetSeasonId, sourceId),
-      }),
-      isDefault: true,
-    }));
-  return [...copyChanges, ...deleteChanges];
+  const catalogIds = listCatalogBonuses(catalogMatch, targetSeasonId).map(({ id }) => id);
+  return [...copyChanges, ...createTombstoneCopyChanges(table, sourceSeason.id, catalogIds)];
 }

@@ -2,7 +2,7 @@ import type { CatalogMatch } from '../catalog';
 import type { LocalizedText } from '../enums';
 import { createSaveChange, type RecordChange } from '../recordChanges';
 import { getSeasonScopedId } from '../recordIds';
-import type { PartnerBonusRecord, RecordTable } from '../records';
+import { listLiveRecords, type PartnerBonusRecord, type RecordTable } from '../records';
 import { applySeasonOverrides, type ItemSource } from '../seasonOverrides';
 
 /** A partner bonus of one season, from whichever source applies. */
@@ -49,7 +49,7 @@ export function resolvePartnerBonuses(
     catalogItems: listCatalogBonuses(catalogMatch, seasonId),
     isExactCatalog: catalogMatch.isExact,
     table,
-    isInScope: (record) => record.seasonId === seasonId,
+    records: listLiveRecords(table).filter((record) => record.seasonId === seasonId),
     createItem: ({ kind, updatedAt, copiedFromSeason, ...fields }, source, catalogBonus) => ({
       ...fields,
       description: localizeDescription(fields.description, catalogBonus?.description),

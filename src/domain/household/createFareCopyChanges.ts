@@ -1,21 +1,10 @@
 import { matchCatalogSeason, type Catalog } from '../catalog';
 import { listCatalogFares, resolveFares } from '../fares';
 import { MAX_AMOUNT_CENTS } from '../inputLimits';
-import {
-  createDefaultChange,
-  createDeleteChange,
-  createSaveChange,
-  type RecordChange,
-} from '../recordChanges';
+import { createDefaultChange, type RecordChange } from '../recordChanges';
 import { getSeasonScopedId, getSourceId } from '../recordIds';
-import {
-  isLiveRecord,
-  isTombstone,
-  type FareRecord,
-  type RecordTable,
-  type Season,
-  type Unstamped,
-} from '../records';
+import type { FareRecord, RecordTable, Season, Unstamped } from '../records';
+import { createTombstoneCopyChanges } from '../seasonOverrides';
 
 interface FareCopyRequest {
   catalog: Catalog;
@@ -66,10 +55,6 @@ export function createFareCopyChanges({
           amountCents: increaseAmount(amountCents, increaseBasisPoints),
           copiedFromSeason: priceSeason ?? sourceSeason.label,
         };
-        const storedFare = table[copy.id];
-        // A deleted season with the same id left this copy behind, and a default would not replace it.
-        if (isLiveRecord(storedFare) && storedFare.copiedFromSeason)
-          return [createSaveChange(copy)];
         const isCoveredByCatalog = targetMatch.isExact
           ? catalogAmountsById.has(copy.id)
           : catalogAmountsById.get(copy.id) === copy.amountCents;
@@ -77,12 +62,8 @@ export function createFareCopyChanges({
       },
     );
 
-  const deleteChanges = [...catalogAmountsById.keys()]
-    .filter((id) => {
-      const sourceRecord = table[getSeasonScopedId(sourceSeason.id, getSourceId(id))];
-      return sourceRecord !== undefined && isTombstone(sourceRecord);
-    })
-    .map((id) => ({ ...createDeleteChange({ kind: 'fare', id }), isDefault: true }));
-
-  return [...copyChanges, ...deleteChanges];
+  return [
+    ...copyChanges,
+    ...createTombstoneCopyChanges(table, sourceSeason.id, [...catalogAmountsById.keys()]),
+  ];
 }

@@ -1,6 +1,11 @@
 import { groupByKey } from '../groupByKey';
 import { resolveProfileReferences, type ProfileAliases } from '../profileAliases';
-import { createDeleteChange, createSaveChange, type RecordChange } from '../recordChanges';
+import {
+  createDeleteChange,
+  createSaveChange,
+  markAsCascade,
+  type RecordChange,
+} from '../recordChanges';
 import { getSeasonScopedId } from '../recordIds';
 import type { Profile, Visit } from '../records';
 import { normalizeText } from '../textSearch';
@@ -39,11 +44,11 @@ export function listSharedVisits(
  * Keeps the lower id, so every device merges a pair in the same direction. Selectors follow
  * `mergedIntoId`, so only the records in which `primary` has to take precedence are rewritten.
  */
-export function createProfileMerge(
+export function createMergeChanges(
   { primary, secondary }: ProfilePair,
   primaryReferences: ProfileReferences,
   aliases: ProfileAliases,
-): { changes: RecordChange[]; cascade: RecordChange[] } {
+): RecordChange[] {
   const [retained, removed] =
     primary.id < secondary.id ? [primary, secondary] : [secondary, primary];
   const profileId = retained.id;
@@ -52,18 +57,18 @@ export function createProfileMerge(
     createSaveChange({ ...primary, id: profileId, createdAt }),
     createDeleteChange(removed, profileId),
   ];
-  if (retained === primary) return { changes, cascade: [] };
+  if (retained === primary) return changes;
 
   const passChanges = [...groupByKey(primaryReferences.passes, (pass) => pass.seasonId).values()]
     .flatMap((passes) => resolveProfileReferences(passes, aliases))
     .map((pass) =>
       createSaveChange({ ...pass, id: getSeasonScopedId(pass.seasonId, profileId), profileId }),
     );
-  const cascade = listSharedVisits(primaryReferences, aliases, secondary.id).map((visit) =>
+  const visitChanges = listSharedVisits(primaryReferences, aliases, secondary.id).map((visit) =>
     createSaveChange({
       ...visit,
       attendees: visit.attendees.filter((attendee) => aliases[attendee.profileId] !== secondary.id),
     }),
   );
-  return { changes: [...changes, ...passChanges], cascade };
+  return [...changes, ...passChanges, ...visitChanges.map(markAsCascade)];
 }

@@ -1,5 +1,10 @@
 import type { ProfileAliases } from '../profileAliases';
-import { createDeleteChange, createSaveChange, type RecordChange } from '../recordChanges';
+import {
+  createDeleteChange,
+  createSaveChange,
+  markAsCascade,
+  type RecordChange,
+} from '../recordChanges';
 import type { BonusUse, Season, SeasonPass, Trip, Visit } from '../records';
 import { findSeasonByDate } from '../seasons';
 
@@ -60,5 +65,5 @@ export function createDeletionCascade(
         : createDeleteChange(trip);
     }),
     ...[...passes, ...bonusUses].map((record) => createDeleteChange(record)),
-  ];
+  ].map(markAsCascade);
 }

@@ -1,4 +1,5 @@
 import { createDestinationRecord, type Destination } from '../destinations';
+import { chooseProfileColor } from '../household/chooseProfileColor';
 import { proposeSeason } from '../household/seasonProposal';
 import type { IsoDate } from '../isoDate';
 import { createDefaultChange, createSaveChange, type RecordChange } from '../recordChanges';
@@ -56,15 +57,12 @@ export function createRecordRegistry(
   });
 
   function draftProfile({ profileId, profileName, ticketType }: ResolvedEntry): Unstamped<Profile> {
-    const usedColors = Array.from(profilesById.values(), ({ color }) => color);
     return {
       kind: 'profile',
       id: profileId,
       name: profileName || defaultProfileName,
       ticketType: ticketType ?? 'adult',
-      color:
-        context.profileColors.find((color) => !usedColors.includes(color)) ??
-        context.profileColors[0],
+      color: chooseProfileColor(context.profileColors, [...profilesById.values()]),
       createdAt: nowMs + profilesById.size,
     };
   }

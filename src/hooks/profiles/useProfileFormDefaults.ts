@@ -1,6 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import { PROFILE_COLORS } from '../../config/profileColors';
+import { chooseProfileColor } from '../../domain/household/chooseProfileColor';
 import type { ProfileFormInput } from '../../domain/household/householdFormSchemas';
 import type { Profile } from '../../domain/records';
 import { selectToday } from '../../store/runtimeSlice';
@@ -13,7 +14,7 @@ import { usePassInputFactory } from './usePassInputFactory';
 export function useProfileFormDefaults(profile: Profile | undefined): ProfileFormInput {
   const createPassInput = usePassInputFactory();
   const today = useAppSelector(selectToday);
-  const usedColors = useAppSelector(selectProfiles).map(({ color }) => color);
+  const profiles = useAppSelector(selectProfiles);
   const openSeasons = useAppSelector(selectSeasons)
     .filter(({ status }) => status === 'active')
     .reverse();
@@ -30,10 +31,7 @@ export function useProfileFormDefaults(profile: Profile | undefined): ProfileFor
   const ticketType = profile?.ticketType ?? 'adult';
   return {
     name: profile?.name ?? '',
-    color:
-      profile?.color ??
-      PROFILE_COLORS.find((color) => !usedColors.includes(color)) ??
-      PROFILE_COLORS[0],
+    color: profile?.color ?? chooseProfileColor(PROFILE_COLORS, profiles),
     ticketType,
     passes: openSeasons.map((season, index) =>
       createPassInput(season.id, passes[index], { hasPass: season === initialSeason, ticketType }),

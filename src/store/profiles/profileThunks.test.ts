@@ -10,6 +10,7 @@ import {
 import { compareVersions } from '../../domain/mergeRecords';
 import { createSaveChange } from '../../domain/recordChanges';
 import { listLiveRecords, type Profile, type Unstamped } from '../../domain/records';
+import { updateProState } from '../pro/proState';
 import { commitChanges, writeEntries } from '../records/recordThunks';
 import { selectSavings, selectVisit } from '../selectors/ledgerSelectors';
 import { selectProfiles } from '../selectors/profileSelectors';
@@ -85,6 +86,16 @@ test('the cascade of deleteProfile does not revive a visit that another device d
   expect(compareVersions(remoteTombstone, selectVisit(store.getState(), 'shared'))).toBeGreaterThan(
     0,
   );
+});
+
+test('without Pro, locked profiles can be merged and deleted', async () => {
+  const attendees = [anna, ben, clara, david].map((profile) => createAttendee(profile, 40));
+  const store = await createFamilyStore([createVisit({ attendees })]);
+  await store.dispatch(updateProState({ isGrantedByStore: false }));
+  await store.dispatch(mergeProfiles(david.id, clara.id));
+  await store.dispatch(deleteProfile(ben.id));
+  expect(selectProfiles(store.getState())).toMatchObject([{ name: 'Anna' }, { name: 'David' }]);
+  expect(selectSavings(store.getState(), SEASON_ID).savedAmountCents).toBe(80);
 });
 
 test('deleteProfile rejects the last profile', async () => {

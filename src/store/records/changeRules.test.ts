@@ -15,6 +15,14 @@ const destination = {
   category: 'other',
   custom: true,
 } as const;
+const bonusUse = {
+  kind: 'bonusUse',
+  id: 'use',
+  bonusId: `${season.id}~metropol-kino`,
+  profileId: anna.id,
+  date: '2026-10-02',
+  createdAt: 1,
+} as const;
 
 test.each([
   ['dateInFuture', createSaveChange(createVisit({ date: '2027-01-08' })), {}],
@@ -31,12 +39,19 @@ test.each([
     { seasonLabel: '2026/27' },
   ],
   ['seasonStrandsVisits', createSaveChange({ ...season, endDate: '2027-01-04' }), { count: 2 }],
+  [
+    'seasonStrandsBonusUses',
+    createSaveChange({ ...season, startDate: '2026-10-03' }),
+    { count: 1 },
+  ],
   ['destinationHasVisits', createDeleteChange(destination), { count: 1 }],
 ])('commitChanges rejects with %s and changes nothing', async (code, change, details) => {
   const { store } = await createTestStore({ scenario: 'single' });
   await store.dispatch(
     commitChanges(
-      [destination, createVisit(), createVisit({ destinationId: 'hut' })].map(createSaveChange),
+      [destination, bonusUse, createVisit(), createVisit({ destinationId: 'hut' })].map(
+        createSaveChange,
+      ),
     ),
   );
   const expectedRecords = store.getState().records;

@@ -8,7 +8,7 @@ import {
   type Visit,
 } from '../../domain/records';
 import { RuleViolationError } from '../../domain/RuleViolationError';
-import { areRangesOverlapping, findSeasonByDate } from '../../domain/seasons';
+import { areRangesOverlapping } from '../../domain/seasons';
 import { selectProUnlocked } from '../pro/proState';
 import { selectToday } from '../runtimeSlice';
 import {
@@ -16,15 +16,16 @@ import {
   selectProfiles,
   selectSelectableProfiles,
 } from '../selectors/profileSelectors';
-import { selectSeasons } from '../selectors/seasonSelectors';
+import { selectSeasonByDate, selectSeasons } from '../selectors/seasonSelectors';
 import type { RootState } from '../storeTypes';
 import { assertClosedSeasonsUnchanged } from './closedSeasonRules';
+import { listReassignedRecords } from './listReassignedRecords';
 import { applyTransitions } from './recordsReducer';
 
 export interface RuleExemptions {
-  /** For a confirmed profile deletion or merge, and a backup restore. */
+  /** For a confirmed profile deletion or merge. */
   allowClosedSeasons?: boolean;
-  /** For changes that restore or reassign existing data: Undo, a merge and a backup restore. */
+  /** For changes that restore or reassign existing data, such as Undo. */
   allowLockedProfiles?: boolean;
 }
 
@@ -47,13 +48,14 @@ function assertSeasonRangeAllowed(
     throw new RuleViolationError('seasonOverlap', { seasonLabel: otherSeason.label });
 }
 
-function assertNoVisitStranded(state: RootState, nextState: RootState): void {
-  const [seasons, nextSeasons] = [selectSeasons(state), selectSeasons(nextState)];
-  if (seasons === nextSeasons) return;
-  const count = Object.entries(nextState.records.visitsByDate)
-    .filter(([date]) => findSeasonByDate(seasons, date) && !findSeasonByDate(nextSeasons, date))
-    .reduce((visitCount, [, visits]) => visitCount + visits.length, 0);
-  if (count > 0) throw new RuleViolationError('seasonStrandsVisits', { count });
+function assertNoRecordStranded(state: RootState, nextState: RootState): void {
+  const strandedRecords = listReassignedRecords(state, nextState).filter(
+    ({ date }) => !selectSeasonByDate(nextState, date),
+  );
+  const visitCount = strandedRecords.filter(({ kind }) => kind === 'visit').length;
+  if (visitCount > 0) throw new RuleViolationError('seasonStrandsVisits', { count: visitCount });
+  if (strandedRecords.length > 0)
+    throw new RuleViolationError('seasonStrandsBonusUses', { count: strandedRecords.length });
 }
 
 function assertDateAllowed(
@@ -63,8 +65,7 @@ function assertDateAllowed(
 ): void {
   if (previous && 'date' in previous && previous.date === date) return;
   if (date > selectToday(nextState)) throw new RuleViolationError('dateInFuture');
-  if (!findSeasonByDate(selectSeasons(nextState), date))
-    throw new RuleViolationError('dateInNoSeason');
+  if (!selectSeasonByDate(nextState, date)) throw new RuleViolationError('dateInNoSeason');
 }
 
 function assertProfilesSelectable(nextState: RootState, addedProfileIds: readonly string[]): void {
@@ -138,6 +139,6 @@ export function assertTransitionsAllowed(
     if (next.kind === 'bonusUse' && !previous)
       assertProfilesSelectable(nextState, [next.profileId]);
   }
-  assertNoVisitStranded(state, nextState);
+  assertNoRecordStranded(state, nextState);
   assertDestinationsUnused(nextState, transitions);
 }

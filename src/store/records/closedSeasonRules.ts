@@ -4,8 +4,9 @@ import { RuleViolationError } from '../../domain/RuleViolationError';
 import { findSeasonByDate } from '../../domain/seasons';
 import { listAffectedClosedSeasons } from '../../domain/household/profileReferences';
 import { selectProfileReferences } from '../profiles/profileReferenceSelectors';
-import { selectSeasons } from '../selectors/seasonSelectors';
+import { selectSeasonByDate, selectSeasons } from '../selectors/seasonSelectors';
 import type { RootState } from '../storeTypes';
+import { listReassignedRecords } from './listReassignedRecords';
 
 function findOwningSeason(
   seasons: readonly Season[],
@@ -43,16 +44,6 @@ function assertSeasonOpen(season: Season | undefined): void {
     throw new RuleViolationError('seasonClosed', { seasonLabel: season.label });
 }
 
-/** Where synced seasons overlap, changing the open one can reassign visits to the closed one. */
-function assertNoVisitReassigned(state: RootState, nextState: RootState): void {
-  const [seasons, nextSeasons] = [selectSeasons(state), selectSeasons(nextState)];
-  if (seasons === nextSeasons) return;
-  for (const date of Object.keys(nextState.records.visitsByDate)) {
-    const nextSeason = findSeasonByDate(nextSeasons, date);
-    if (nextSeason?.id !== findSeasonByDate(seasons, date)?.id) assertSeasonOpen(nextSeason);
-  }
-}
-
 /** Throws a `RuleViolationError` if the transitions change a closed season other than by reopening it. */
 export function assertClosedSeasonsUnchanged(
   state: RootState,
@@ -70,5 +61,7 @@ export function assertClosedSeasonsUnchanged(
         assertSeasonOpen,
       );
   }
-  assertNoVisitReassigned(state, nextState);
+  // Where synced seasons overlap, changing the open one can reassign records to the closed one.
+  for (const { date } of listReassignedRecords(state, nextState))
+    assertSeasonOpen(selectSeasonByDate(nextState, date));
 }

@@ -8,6 +8,7 @@ import {
 import {
   createDefaultChange,
   createSaveChange,
+  markAsCascade,
   type RecordChange,
 } from '../../domain/recordChanges';
 import type { Season, Unstamped } from '../../domain/records';
@@ -47,7 +48,7 @@ function createTicketTypeChanges(
   return passes.flatMap(({ targetId, terms }) => {
     const profile = selectProfilesById(state).get(targetId);
     return profile && terms && profile.ticketType !== terms.ticketType
-      ? [createSaveChange({ ...profile, ticketType: terms.ticketType })]
+      ? [markAsCascade(createSaveChange({ ...profile, ticketType: terms.ticketType }))]
       : [];
   });
 }
@@ -63,7 +64,9 @@ export function createSeasonFormChanges(
 ): { season: Unstamped<Season>; changes: RecordChange[] } {
   const settings: SeasonSettings = { label, startDate, endDate };
   const storedSeason = selectSeasonById(state, seasonId);
-  const season = { ...(storedSeason ?? createSeason(settings, selectSeasons(state))), ...settings };
+  // Tombstones count, because the id of a deleted season would bring its fares and bonuses back.
+  const seasonRecords = Object.values(state.records.tables.season);
+  const season = { ...(storedSeason ?? createSeason(settings, seasonRecords)), ...settings };
   const passChanges = passes.flatMap(({ targetId: profileId, terms }) =>
     createPassChanges(state.records.tables.seasonPass, selectProfileAliases(state), {
       seasonId: season.id,

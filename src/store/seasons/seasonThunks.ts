@@ -56,7 +56,7 @@ export function setSeasonStatus(seasonId: string, status: Season['status']) {
 
 /**
  * Refused when it would strand visits. Fares and bonuses stay stored, because their tombstones would
- * hide the catalog's entries from a later season with the same id.
+ * hide the catalog's entries from an imported season with the same id.
  */
 export function deleteSeason(seasonId: string) {
   return commitChanges((state) => {
