@@ -48,14 +48,18 @@ export interface VisitQuote extends Pick<QuoteContext, 'date' | 'destination' | 
   totalCents: number;
 }
 
-function listDefaultProfiles(
-  context: QuoteContext,
-  visitId: string,
-  previousVisit: Visit | undefined,
+/**
+ * Returns the usual party among `selectableProfiles`: the attendees of `preferredVisit`, else those
+ * of the latest visit other than `excludedVisitId`, else the pass holders, else all of them.
+ */
+export function listUsualProfiles(
+  context: Pick<QuoteContext, 'days' | 'seasonPasses' | 'selectableProfiles'>,
+  excludedVisitId?: string,
+  preferredVisit?: Visit,
 ): readonly Profile[] {
-  const latestVisit = listLatestVisits(context.days, 2).find(({ id }) => id !== visitId);
+  const latestVisit = listLatestVisits(context.days, 2).find(({ id }) => id !== excludedVisitId);
   return (
-    [previousVisit?.attendees, latestVisit?.attendees, context.seasonPasses]
+    [preferredVisit?.attendees, latestVisit?.attendees, context.seasonPasses]
       .map((attendees = []) =>
         context.selectableProfiles.filter(({ id }) => hasAttendee({ attendees }, id)),
       )
@@ -120,7 +124,7 @@ export function quoteVisit(draft: VisitDraft, context: QuoteContext): VisitQuote
     findDefaultProduct(productOptions, destination, date);
   const inputs =
     draft.attendees ??
-    listDefaultProfiles(context, draft.visitId, previousVisit).map(({ id }) =>
+    listUsualProfiles(context, draft.visitId, previousVisit).map(({ id }) =>
       createAttendeeInput(id),
     );
   const keepsAmounts = isPricingUnchanged(draft, context);
