@@ -21,13 +21,11 @@ test.each([
 
 test('proposeSeason overlaps no season, and contains a requestedDate that has none', () => {
   const dateArbitrary = fc.nat(1_500).map((dayCount) => addCalendarDays('2025-01-01', dayCount));
-  const seasonArbitrary = fc
-    .tuple(dateArbitrary, fc.nat(400))
-    .map(([startDate, dayCount]) => ({
-      ...season,
-      startDate,
-      endDate: addCalendarDays(startDate, dayCount),
-    }));
+  const seasonArbitrary = fc.tuple(dateArbitrary, fc.nat(400)).map(([startDate, dayCount]) => ({
+    ...season,
+    startDate,
+    endDate: addCalendarDays(startDate, dayCount),
+  }));
   fc.assert(
     fc.property(fc.array(seasonArbitrary, { maxLength: 4 }), dateArbitrary, (seasons, date) => {
       const proposal = proposeSeason(seasons, '2027-01-07', date);

@@ -70,14 +70,12 @@ async function renderMap() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest
-    .spyOn(Ionicons, 'getImageSource')
-    .mockImplementation(async (glyph) => ({
-      uri: `file:///${glyph}.png`,
-      width: 18,
-      height: 18,
-      scale: 3,
-    }));
+  jest.spyOn(Ionicons, 'getImageSource').mockImplementation(async (glyph) => ({
+    uri: `file:///${glyph}.png`,
+    width: 18,
+    height: 18,
+    scale: 3,
+  }));
 });
 
 test('createDeviceMapView returns null without a token', () => {
