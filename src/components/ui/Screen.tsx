@@ -34,6 +34,7 @@ export function Screen({
       {header ?? (title !== undefined && <ScreenHeader title={title} {...headerProps} />)}
       {isScrollable ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
