@@ -23,6 +23,17 @@ test('acceptance check 3: a second profile on the free tier opens Pro, and its f
   await expect(page.getByTestId('profile-row')).toContainText(['Anna', 'ClaraChild · €155']);
 });
 
+test('a profile form opened by link on the free tier keeps its input and saves after the purchase', async ({
+  page,
+}) => {
+  await openApp(page, '/profiles/new', { scenario: 'single' });
+  await page.getByTestId('profile-name').fill('Ben');
+  await page.getByTestId('tariff-adult-presale').click();
+  await page.getByTestId('profile-save').click();
+  await page.getByTestId('pro-buy').click();
+  await expect(page.getByTestId('home-profile-row')).toContainText(['Anna', 'Ben']);
+});
+
 test('a failed or cancelled purchase shows a message and leaves the free tier in place', async ({
   page,
 }) => {

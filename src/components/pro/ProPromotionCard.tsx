@@ -35,7 +35,6 @@ export function ProPromotionCard({ title, message }: { title?: string; message?:
           </Text>
         </Row>
       </Column>
-      <Icon name="chevron-forward" size={18} color="onHero" />
     </Card>
   );
 }

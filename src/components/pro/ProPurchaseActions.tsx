@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useProPurchase, type BillingNotice } from '../../hooks/pro/useProPurchase';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectIsSignedIn } from '../../store/account/accountState';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -11,17 +14,24 @@ interface ProPurchaseActionsProps {
 
 export function ProPurchaseActions({ proUnlocked, onUnlock }: ProPurchaseActionsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const { price, isPriceLoading, reloadPrice, sendRequest, runningRequest, requestNotice } =
     useProPurchase(onUnlock);
   const isStoreUnavailable = !proUnlocked && price === null && !isPriceLoading;
   const notice: BillingNotice | undefined =
     requestNotice ?? (isStoreUnavailable ? 'purchase.storeUnavailable' : undefined);
+  const signInAction = {
+    label: t('onboarding.signIn'),
+    onPress: () => navigation.navigate('Account'),
+  };
   return (
     <>
       {notice && (
         <Banner
           tone={notice.endsWith('.failed') ? 'danger' : 'warning'}
           message={t(`pro.notice.${notice}`)}
+          actions={notice === 'restore.storeUnavailable' && !isSignedIn ? [signInAction] : []}
           testID="pro-notice"
         />
       )}

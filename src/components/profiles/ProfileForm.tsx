@@ -7,6 +7,7 @@ import type { Profile } from '../../domain/records';
 import { useProfileFormDefaults } from '../../hooks/profiles/useProfileFormDefaults';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useProGate } from '../../hooks/useProGate';
 import { saveProfile } from '../../store/profiles/profileThunks';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
 import { FormTextField } from '../forms/FormTextField';
@@ -24,6 +25,7 @@ import { TicketTypeField } from './TicketTypeField';
 export function ProfileForm({ profile }: { profile?: Profile }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { isLocked, runWithPro } = useProGate();
   const seasons = useAppSelector(selectSeasons);
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
@@ -49,7 +51,8 @@ export function ProfileForm({ profile }: { profile?: Profile }) {
         <Button
           label={t('common.save')}
           isLoading={isSubmitting}
-          onPress={submitForm}
+          isLocked={!profile && isLocked}
+          onPress={profile ? submitForm : () => runWithPro(submitForm)}
           testID="profile-save"
         />
       }
