@@ -20,6 +20,20 @@ test('a use of a bundled discount can be removed and restored, and stays out of 
   await page.goto('/discounts');
   await expect(page.getByTestId('discount-total')).toHaveText('€5.20');
   await expect(page.getByTestId('discount-row').first()).toContainText('Used 2×');
+
+  // The filtered list becomes empty and gains a row again while the detail screen covers it.
+  await page.getByRole('radio', { name: 'Used' }).click();
+  await page.getByTestId('discount-row').click();
+  for (const expectedUseCount of [1, 0]) {
+    await page.getByTestId('discount-use-remove').first().click();
+    await expect(page.getByTestId('discount-use-row')).toHaveCount(expectedUseCount);
+  }
+  await page.getByTestId('toast-action').click();
+  await expect(page.getByTestId('discount-use-row')).toHaveCount(1);
+  await page.getByTestId('header-back').click();
+  await expect(page.getByTestId('discount-row')).toContainText('Used 1×');
+  await expect(page.getByTestId('discount-row')).toBeInViewport();
+
   await page.getByTestId('tab-Home').click();
   await expect(page.getByTestId('home-saved-total')).toHaveText('€0');
 });

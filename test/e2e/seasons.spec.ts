@@ -105,5 +105,5 @@ test('a family of four goes from October to October, and a child moves to a yout
     'David€37.17 of €155',
   ]);
   await page.getByTestId('home-season').click();
-  await expect(page.getByTestId('season-archive')).toContainText('6 visits€1,019.20');
+  await expect(page.getByTestId('season-archive')).toContainText('6 visits · €1,019.20');
 });

@@ -11,6 +11,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { saveBonus } from '../../store/discounts/discountThunks';
 import { DestinationPicker } from '../destinations/DestinationPicker';
 import { FormTextField } from '../forms/FormTextField';
@@ -59,9 +60,11 @@ export function BonusForm({ season, bonus, onSaved }: BonusFormProps) {
       onSaved(bonusId);
     }),
   );
+  const closePicker = () => setIsPickerOpen(false);
+  useHardwareBack(isPickerOpen ? closePicker : undefined);
   function selectDestination(id: string) {
     setDestinationId(id);
-    setIsPickerOpen(false);
+    closePicker();
   }
 
   if (isPickerOpen) {
@@ -69,7 +72,7 @@ export function BonusForm({ season, bonus, onSaved }: BonusFormProps) {
       <Screen
         title={t('destinations.title')}
         isScrollable={false}
-        onBack={() => setIsPickerOpen(false)}
+        onBack={closePicker}
         actions={
           <Button
             variant="plain"

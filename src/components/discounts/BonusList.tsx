@@ -52,6 +52,7 @@ export function BonusList({ season: { id: seasonId, status }, onChangeSeason }: 
       ),
     [bonuses, filter, language, today, uses],
   );
+  const listedBonuses = searchBonuses(query);
   const isEditable = status === 'active';
   const addAction = {
     label: t('discounts.add'),
@@ -80,8 +81,9 @@ export function BonusList({ season: { id: seasonId, status }, onChangeSeason }: 
         ))}
       </ListControls>
       <FlashList
-        key={`${seasonId}/${filter}/${query}`}
-        data={searchBonuses(query)}
+        // A FlashList that was emptied while hidden can fail to render its next row in the browser.
+        key={`${seasonId}/${filter}/${query}/${listedBonuses.length === 0}`}
+        data={listedBonuses}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <BonusRow

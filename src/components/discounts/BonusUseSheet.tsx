@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +13,7 @@ import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectBonusUses } from '../../store/discounts/discountSelectors';
 import { recordBonusUses } from '../../store/discounts/discountThunks';
 import { selectToday } from '../../store/runtimeSlice';
-import { selectSelectableProfiles } from '../../store/selectors/profileSelectors';
+import { selectProfiles, selectSelectableProfiles } from '../../store/selectors/profileSelectors';
 import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';
 import { ProfileChips } from '../profiles/ProfileChips';
@@ -34,10 +33,10 @@ export function BonusUseSheet({ bonus, season, onClose }: BonusUseSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
-  const isFocused = useIsFocused();
   const { formatAmountInput } = useFormatters();
   const today = useAppSelector(selectToday);
   const profiles = useAppSelector(selectSelectableProfiles);
+  const hasSeveralProfiles = useAppSelector(selectProfiles).length > 1;
   const uses = useAppSelector((state) => selectBonusUses(state, bonus));
   const maximumDate = today < season.endDate ? today : season.endDate;
   const {
@@ -71,8 +70,6 @@ export function BonusUseSheet({ bonus, season, onClose }: BonusUseSheetProps) {
     )
     .map(({ name }) => name);
 
-  // A locked profile opens the Pro screen, which a modal would cover. The input is retained.
-  if (!isFocused) return null;
   return (
     <FormSheet
       title={t('discounts.use.record')}
@@ -87,21 +84,23 @@ export function BonusUseSheet({ bonus, season, onClose }: BonusUseSheetProps) {
         />
       }
     >
-      <Field
-        label={t('discounts.use.profiles')}
-        error={errors.profileIds && t('discounts.use.profilesError')}
-      >
-        <ProfileChips
-          selectedIds={profileIds}
-          onToggle={(profileId) =>
-            setProfileIds(
-              profileIds.includes(profileId)
-                ? profileIds.filter((id) => id !== profileId)
-                : [...profileIds, profileId],
-            )
-          }
-        />
-      </Field>
+      {hasSeveralProfiles && (
+        <Field
+          label={t('discounts.use.profiles')}
+          error={errors.profileIds && t('discounts.use.profilesError')}
+        >
+          <ProfileChips
+            selectedIds={profileIds}
+            onToggle={(profileId) =>
+              setProfileIds(
+                profileIds.includes(profileId)
+                  ? profileIds.filter((id) => id !== profileId)
+                  : [...profileIds, profileId],
+              )
+            }
+          />
+        </Field>
+      )}
       {namesAtLimit.length > 0 && !isSaving && (
         <Banner
           tone="warning"

@@ -48,6 +48,9 @@ function SeasonStep() {
   return (
     <>
       <SeasonSettingsFields />
+      <Text variant="footnote" color="textMuted">
+        {t('common.disclaimer')}
+      </Text>
       <HeroPanel
         footer={
           <Text variant="bodyStrong" color="onHero">

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import type { Profile } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { selectSeasonParticipants } from '../../store/seasons/selectSeasonParticipants';
 import { selectSavings } from '../../store/selectors/ledgerSelectors';
-import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { Column } from '../ui/Layout';
 import { ListGroup, ListRow } from '../ui/ListRow';
@@ -42,10 +43,13 @@ function ProfileResultRow({ profile, seasonId }: { profile: Profile; seasonId: s
   );
 }
 
-/** Renders nothing for a single profile. */
+/** Renders nothing when the season has a single participant. */
 export function ReviewProfiles({ seasonId }: { seasonId: string }) {
   const { t } = useTranslation();
-  const profiles = useAppSelector(selectProfiles);
+  const profiles = useAppSelector(
+    (state) => selectSeasonParticipants(state, seasonId),
+    shallowEqual,
+  );
   if (profiles.length < 2) return null;
   return (
     <Section title={t('home.perPerson')}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
+import type { Season } from '../../domain/records';
 import type { Savings } from '../../domain/savings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { HeroPanel } from '../designs/HeroPanel';
@@ -10,12 +11,12 @@ import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
 interface ReviewSummaryProps {
-  seasonLabel: string;
+  season: Season;
   savings: Savings;
   destinationCount: number;
 }
 
-export function ReviewSummary({ seasonLabel, savings, destinationCount }: ReviewSummaryProps) {
+export function ReviewSummary({ season, savings, destinationCount }: ReviewSummaryProps) {
   const { t } = useTranslation();
   const { formatAmount, formatNumber, formatSignedPercent } = useFormatters();
   const { savedAmountCents, passPriceCents, visitCount, roiPercent, hasPass } = savings;
@@ -43,7 +44,7 @@ export function ReviewSummary({ seasonLabel, savings, destinationCount }: Review
         }
       >
         <Text variant="captionStrong" color="onHero">
-          {t('seasons.review.saved', { label: seasonLabel })}
+          {t(`seasons.review.saved.${season.status}`, { label: season.label })}
         </Text>
         <Text
           variant="display"

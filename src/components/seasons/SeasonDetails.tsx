@@ -5,6 +5,7 @@ import type { Season } from '../../domain/records';
 import { areRangesOverlapping } from '../../domain/seasons';
 import { useSeasonOperations } from '../../hooks/seasons/useSeasonOperations';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { selectToday } from '../../store/runtimeSlice';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
@@ -24,6 +25,7 @@ export function SeasonDetails({ season, onDelete }: { season: Season; onDelete?:
   const otherSeasons = useAppSelector(selectSeasons).filter(({ id }) => id !== seasonId);
   const overlappingSeason = otherSeasons.find((other) => areRangesOverlapping(other, season));
   const isOpen = season.status === 'active';
+  const hasStarted = season.startDate <= useAppSelector(selectToday);
   const openEditor = () => navigation.navigate('SeasonEdit', { seasonId });
   return (
     <>
@@ -40,25 +42,30 @@ export function SeasonDetails({ season, onDelete }: { season: Season; onDelete?:
             testID="season-edit"
           />
         )}
-        <ListRow
-          icon="trophy-outline"
-          title={t('seasons.review.title')}
-          onPress={() => navigation.navigate('SeasonReview', { seasonId })}
-          testID="season-open-review"
-        />
-        <ListRow
-          icon="image-outline"
-          title={t('seasons.createCard')}
-          onPress={() => navigation.navigate('SeasonCard', { seasonId })}
-        />
-        {isOpen ? (
+        {hasStarted && (
+          <ListRow
+            icon="trophy-outline"
+            title={t('seasons.review.title')}
+            onPress={() => navigation.navigate('SeasonReview', { seasonId })}
+            testID="season-open-review"
+          />
+        )}
+        {hasStarted && (
+          <ListRow
+            icon="image-outline"
+            title={t('seasons.createCard')}
+            onPress={() => navigation.navigate('SeasonCard', { seasonId })}
+          />
+        )}
+        {isOpen && hasStarted && (
           <ListRow
             icon="archive-outline"
             title={t('seasons.close.action')}
             onPress={requestClose}
             testID="season-close"
           />
-        ) : (
+        )}
+        {!isOpen && (
           <ListRow
             icon="lock-open-outline"
             title={t('seasons.reopen.action')}

@@ -17,8 +17,7 @@ function SeasonRow({ season, onPress }: { season: Season; onPress: () => void })
     <ListRow
       icon={season.status === 'closed' ? 'archive-outline' : 'calendar-outline'}
       title={t('common.season', { label: season.label })}
-      subtitle={t('common.visitCount', { count: visitCount })}
-      valueText={formatAmount(savedAmountCents)}
+      subtitle={`${t('common.visitCount', { count: visitCount })} · ${formatAmount(savedAmountCents)}`}
       onPress={onPress}
       testID="season-row"
     />

@@ -55,7 +55,7 @@ export const onboarding = defineMessages({
     },
     profile: {
       title: 'Du und dein Ticket',
-      message: 'Gib ein, was du bezahlt hast, oder tipp auf deinen Preis.',
+      message: 'Gib ein, was du bezahlt hast, oder tippe auf deinen Preis.',
     },
     season: {
       title: 'Deine Saison',

@@ -134,7 +134,7 @@ export const profiles = defineMessages({
       done: 'Profil gelöscht',
     },
     merge: {
-      action: 'Mit anderem Profil zusammenführen',
+      action: 'Mit anderem Profil zusammen\u00adführen',
       choose: 'Wer ist dieselbe Person wie {{name}}?',
       title: '{{name}} und {{otherName}} zusammenführen?',
       message:

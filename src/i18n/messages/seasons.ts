@@ -53,7 +53,7 @@ export const seasons = defineMessages({
     },
     copy: {
       passes: 'As in {{label}}. Check each ticket and price.',
-      title: 'Take over from {{label}}',
+      title: 'Copy from {{label}}',
       subtitle: 'Including your own entries and corrections',
       fares: 'Fares',
       bonuses: 'Discounts',
@@ -74,9 +74,7 @@ export const seasons = defineMessages({
     },
     review: {
       title: 'Season review',
-      archived: 'Archived',
-      interim: 'So far',
-      saved: 'Saved in {{label}}',
+      saved: { active: 'Saved so far in {{label}}', closed: 'Saved in {{label}}' },
       surplus: '{{amount}} more than the {{price}} you paid',
       shortfall: '{{amount}} short of the {{price}} you paid',
       short: '{{amount}} short',
@@ -169,10 +167,11 @@ export const seasons = defineMessages({
       open: 'Saison ansehen',
     },
     review: {
-      title: 'Saisonrückblick',
-      archived: 'Im Archiv',
-      interim: 'Bisher',
-      saved: 'Gespart in der Saison {{label}}',
+      title: 'Dein Rückblick',
+      saved: {
+        active: 'Bisher gespart in der Saison {{label}}',
+        closed: 'Gespart in der Saison {{label}}',
+      },
       surplus: '{{amount}} mehr als die bezahlten {{price}}',
       shortfall: '{{amount}} weniger als die bezahlten {{price}}',
       short: '{{amount}} fehlen',

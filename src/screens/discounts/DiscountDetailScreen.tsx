@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MissingItemScreen } from '../../components/destinations/MissingItemScreen';
 import { RemainingCountList } from '../../components/destinations/RemainingCountList';
@@ -62,9 +63,9 @@ export function DiscountDetailScreen({ route, navigation }: RootScreenProps<'Dis
       }
     >
       <Card>
-        <Row gap="md">
+        <Row wrap gap="md">
           <DiscountTile bonus={bonus} isLarge />
-          <Column fill gap="xxs">
+          <Column gap="xxs" style={styles.summary}>
             <Text variant="bodyStrong">{bonus.description[language] || bonus.title}</Text>
             <Text variant="caption" color="textMuted">
               {[bonus.town, t('common.season', { label: season.label })]
@@ -98,3 +99,5 @@ export function DiscountDetailScreen({ route, navigation }: RootScreenProps<'Dis
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: 170 } });

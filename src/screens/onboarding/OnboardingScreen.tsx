@@ -1,8 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
 import { ONBOARDING_STEPS } from '../../components/onboarding/onboardingSteps';
 import { StepProgress } from '../../components/onboarding/StepProgress';
@@ -13,6 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useOnboardingForm } from '../../hooks/profiles/useOnboardingForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -29,16 +28,8 @@ export function OnboardingScreen() {
       setStepNumber(stepNumber + 1);
   });
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || stepNumber === 0) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepNumber(stepNumber - 1);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [stepNumber]),
-  );
+  const openPreviousStep = () => setStepNumber(stepNumber - 1);
+  useHardwareBack(step && openPreviousStep);
 
   if (!step) return <WelcomeView onStart={() => setStepNumber(1)} />;
   return (
@@ -46,21 +37,14 @@ export function OnboardingScreen() {
       key={step.key}
       title={t('onboarding.step', { stepNumber, stepCount })}
       actions={<StepProgress stepNumber={stepNumber} stepCount={stepCount} />}
-      onBack={() => setStepNumber(stepNumber - 1)}
+      onBack={openPreviousStep}
       footer={
-        <>
-          {isLastStep && (
-            <Text variant="footnote" color="textMuted">
-              {t('common.disclaimer')}
-            </Text>
-          )}
-          <Button
-            label={t(isLastStep ? 'seasons.start' : 'common.continue')}
-            isLoading={isLastStep && isAdvancing}
-            onPress={advanceStep}
-            testID={isLastStep ? 'onboarding-finish' : `onboarding-${step.key}-continue`}
-          />
-        </>
+        <Button
+          label={t(isLastStep ? 'seasons.start' : 'common.continue')}
+          isLoading={isLastStep && isAdvancing}
+          onPress={advanceStep}
+          testID={isLastStep ? 'onboarding-finish' : `onboarding-${step.key}-continue`}
+        />
       }
       testID="onboarding-screen"
     >

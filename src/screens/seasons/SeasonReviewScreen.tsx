@@ -5,9 +5,7 @@ import { MissingSeasonView } from '../../components/seasons/MissingSeasonView';
 import { ReviewHighlights } from '../../components/seasons/ReviewHighlights';
 import { ReviewProfiles } from '../../components/seasons/ReviewProfiles';
 import { ReviewSummary } from '../../components/seasons/ReviewSummary';
-import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
-import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootScreenProps } from '../../navigation/routeTypes';
@@ -24,15 +22,9 @@ export function SeasonReviewScreen({ navigation, route }: RootScreenProps<'Seaso
   const savings = useAppSelector((state) => selectSavings(state, seasonId));
   if (!season) return <MissingSeasonView />;
 
-  const isClosed = season.status === 'closed';
   return (
     <Screen
       title={t('seasons.review.title')}
-      actions={
-        <Column>
-          <Badge label={t(isClosed ? 'seasons.review.archived' : 'seasons.review.interim')} />
-        </Column>
-      }
       footer={
         <>
           <Button
@@ -41,7 +33,7 @@ export function SeasonReviewScreen({ navigation, route }: RootScreenProps<'Seaso
             onPress={() => navigation.navigate('SeasonCard', { seasonId })}
             testID="review-create-card"
           />
-          {isClosed && !successor && (
+          {season.status === 'closed' && !successor && (
             <Button
               variant="plain"
               isCompact
@@ -55,7 +47,7 @@ export function SeasonReviewScreen({ navigation, route }: RootScreenProps<'Seaso
       testID="season-review"
     >
       <ReviewSummary
-        seasonLabel={season.label}
+        season={season}
         savings={savings}
         destinationCount={ledger.byDestinationId.size}
       />
