@@ -1,11 +1,7 @@
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts, useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -13,12 +9,13 @@ import { AppearanceProvider } from './components/app/AppearanceProvider';
 import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { FailureView } from './components/app/FailureView';
 import { FeedbackProvider } from './components/ui/FeedbackProvider';
+import { FONT_ASSETS } from './config/fonts';
 import { useAppSelector } from './hooks/storeHooks';
-import { useOpenedStore } from './hooks/useOpenedStore';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppServices } from './services/AppServices';
 import { selectActiveDesign, selectSettings } from './store/device/settings';
+import { loadStoreState, type StoreState } from './store/loadStoreState';
 
 function AppContent() {
   const { mode, language } = useAppSelector(selectSettings);
@@ -35,27 +32,35 @@ function AppContent() {
   );
 }
 
-/** The splash screen stays visible while this renders nothing. */
-function AppLoader() {
-  const [storeState, retryOpening] = useOpenedStore();
-  const [areFontsLoaded, fontError] = useFonts({
-    Manrope_500Medium,
-    Manrope_700Bold,
-    Manrope_800ExtraBold,
-    ...Ionicons.font,
-  });
-  if (storeState.status === 'loading' || !(areFontsLoaded || fontError)) return null;
-  if (storeState.status !== 'ready')
-    return <FailureView cause={storeState.status} onRetry={retryOpening} />;
-  return (
-    <StoreProvider store={storeState.store}>
-      <AppContent />
-    </StoreProvider>
-  );
-}
-
 export function createApp(services: AppServices): ComponentType {
   void preventAutoHideAsync();
+  // Both loads start before React renders. The one store also outlives a retry after a crash.
+  let storeLoad = loadStoreState(services);
+  loadFonts(FONT_ASSETS).catch((error: unknown) => services.crashReporter.reportError(error));
+
+  /** The splash screen stays visible while this renders nothing. */
+  function AppLoader() {
+    const [storeState, setStoreState] = useState<StoreState>();
+    const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    useEffect(() => {
+      if (!storeState) void storeLoad.then(setStoreState);
+    }, [storeState]);
+
+    function retryLoading() {
+      storeLoad = loadStoreState(services);
+      setStoreState(undefined);
+    }
+
+    if (!storeState || !(areFontsLoaded || fontError)) return null;
+    if (storeState.status !== 'ready')
+      return <FailureView cause={storeState.status} onRetry={retryLoading} />;
+    return (
+      <StoreProvider store={storeState.store}>
+        <AppContent />
+      </StoreProvider>
+    );
+  }
+
   return function App() {
     return (
       <ErrorBoundary crashReporter={services.crashReporter}>

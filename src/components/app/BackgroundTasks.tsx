@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { liveRecordSchema } from '../../domain/recordSchemas';
 import { useConnectivityMonitor } from '../../hooks/useConnectivity';
 import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
 import { useTodayRefresh } from '../../hooks/useTodayRefresh';
@@ -5,7 +8,18 @@ import { SyncTasks } from '../account/SyncTasks';
 import { TripTasks } from '../trips/TripTasks';
 import { VisitDraftRecovery } from '../visits/VisitDraftRecovery';
 
+const VALIDATION_PRELOAD_DELAY_MS = 100;
+
+/** Evaluates zod and compiles the visit schema, so that the first save does not have to. */
+function preloadValidation(): void {
+  liveRecordSchema.safeParse({ kind: 'visit', attendees: [{}] });
+}
+
 function DeferredTasks() {
+  useEffect(() => {
+    const timer = setTimeout(preloadValidation, VALIDATION_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   useConnectivityMonitor();
   return (
     <>
