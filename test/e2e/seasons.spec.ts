@@ -80,11 +80,13 @@ test('a family of four goes from October to October, and a child moves to a yout
   await expect(page.getByTestId('review-roi')).toHaveText('−46.0 %');
   await expect(page.getByTestId('review-best-month')).toContainText('January 2027€409 · 2 visits');
   await expect(page.getByTestId('review-top-destination')).toContainText('Axamer Lizum€428');
+  const adultResult = ['€321.60', '6 visits · −59.2 %', '€467.40 short'].join('');
+  const childResult = ['€188', '6 visits · +21.3 %', 'Paid off on 30 Sept 2027'].join('');
   await expect(page.getByTestId('review-profile-row')).toContainText([
-    'Anna6 visits €467.40 short€321.60−59.2 %',
-    'Ben6 visits €467.40 short€321.60−59.2 %',
-    'Clara6 visits Paid off on 30 Sept 2027€188+21.3 %',
-    'David6 visits Paid off on 30 Sept 2027€188+21.3 %',
+    `Anna${adultResult}`,
+    `Ben${adultResult}`,
+    `Clara${childResult}`,
+    `David${childResult}`,
   ]);
 
   await page.getByTestId('review-start-next').click();

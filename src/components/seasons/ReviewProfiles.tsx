@@ -8,8 +8,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { selectSeasonParticipants } from '../../store/seasons/selectSeasonParticipants';
 import { selectSavings } from '../../store/selectors/ledgerSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
-import { Column } from '../ui/Layout';
-import { ListGroup, ListRow } from '../ui/ListRow';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
@@ -24,22 +24,26 @@ function ProfileResultRow({ profile, seasonId }: { profile: Profile; seasonId: s
       ? t('seasons.review.short', { amount: formatAmount(remainingCents) })
       : getBreakEvenText(savings);
   return (
-    <ListRow
-      leading={<ProfileAvatar profile={profile} size={40} />}
-      title={profile.name}
-      subtitle={`${t('common.visitCount', { count: visitCount })}\n${resultText}`}
-      trailing={
-        <Column gap="none" align="flex-end">
+    <Row accessible testID="review-profile-row">
+      <ProfileAvatar profile={profile} size={40} />
+      <Column fill gap="none">
+        <Row wrap gap="none" justify="space-between">
+          <Text variant="bodyStrong">{profile.name}</Text>
           <Text variant="bodyStrong">{formatAmount(savedAmountCents)}</Text>
-          {roiPercent !== null && (
-            <Text variant="captionStrong" color={remainingCents > 0 ? 'textMuted' : 'success'}>
-              {formatSignedPercent(roiPercent)}
-            </Text>
-          )}
-        </Column>
-      }
-      testID="review-profile-row"
-    />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {[
+            t('common.visitCount', { count: visitCount }),
+            roiPercent !== null && formatSignedPercent(roiPercent),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        <Text variant="captionStrong" color={savings.breakEvenDate ? 'success' : 'textMuted'}>
+          {resultText}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 
@@ -53,11 +57,11 @@ export function ReviewProfiles({ seasonId }: { seasonId: string }) {
   if (profiles.length < 2) return null;
   return (
     <Section title={t('home.perPerson')}>
-      <ListGroup>
+      <Card>
         {profiles.map((profile) => (
           <ProfileResultRow key={profile.id} profile={profile} seasonId={seasonId} />
         ))}
-      </ListGroup>
+      </Card>
     </Section>
   );
 }
