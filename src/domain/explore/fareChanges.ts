@@ -3,11 +3,18 @@ import type { Fare } from '../fares';
 import { getProductKey, listProductOptions } from '../productOptions';
 import { createDeleteChange, createSaveChange, type RecordChange } from '../recordChanges';
 import { createRandomId, getFareSourceId, getSeasonScopedId } from '../recordIds';
+import type { FareRecord } from '../records';
 import type { FareInput } from './fareForm';
 
 export interface FareScope {
   seasonId: string;
   destinationId: string;
+}
+
+/** The id of a standard product's fare is deterministic, so it overrides the catalog fare. */
+export function createFareId(fields: Omit<FareRecord, 'kind' | 'id' | 'updatedAt'>): string {
+  const sourceId = fields.product === 'custom' ? createRandomId() : getFareSourceId(fields);
+  return getSeasonScopedId(fields.seasonId, sourceId);
 }
 
 function createFareDeleteChange({ id }: Fare): RecordChange {
@@ -36,8 +43,7 @@ export function createProductSaveChanges(
       changes.push(createFareDeleteChange(editedFare));
     if (amountCents !== undefined && amountCents !== targetFare?.amountCents) {
       const fields = { seasonId, destinationId, ...identity, ticketType, amountCents };
-      const sourceId = identity.product === 'custom' ? createRandomId() : getFareSourceId(fields);
-      const id = targetFare?.id ?? getSeasonScopedId(seasonId, sourceId);
+      const id = targetFare?.id ?? createFareId(fields);
       changes.push(createSaveChange({ kind: 'fare', id, ...fields }));
     }
     return changes;

@@ -1,6 +1,6 @@
 import { getPeriod } from '../destinations';
+import { createFareId } from '../explore/fareChanges';
 import { getProductKey } from '../productOptions';
-import { createRandomId, getFareSourceId, getSeasonScopedId } from '../recordIds';
 import type { Attendee, FareRecord, Unstamped, Visit } from '../records';
 import { RuleViolationError } from '../RuleViolationError';
 import type { VisitDraft } from './visitDraft';
@@ -62,8 +62,7 @@ function createFareRecord(
     amountCents: requireAmountCents(attendee),
   };
   const existingFare = quote.productOption?.faresByTicketType[attendee.ticketType];
-  const sourceId = fields.product === 'custom' ? createRandomId() : getFareSourceId(fields);
-  return { ...fields, kind: 'fare', id: existingFare?.id ?? getSeasonScopedId(seasonId, sourceId) };
+  return { ...fields, kind: 'fare', id: existingFare?.id ?? createFareId(fields) };
 }
 
 /** Returns the visit and the fares that the user chose to keep. `quote` must have no missing input. */

@@ -11,9 +11,10 @@ import {
   createVisit,
 } from '../../../test/helpers/recordFactories';
 import type { Trip } from '../../domain/records';
+import { createDraft } from '../../domain/visits/visitDraft';
 import { commitChanges } from '../records/recordThunks';
 import { createInitialDraft } from './initialDraft';
-import { deleteVisit, mergeVisits } from './visitThunks';
+import { deleteVisit, mergeVisits, saveVisit } from './visitThunks';
 
 const trip: Trip = {
   kind: 'trip',
@@ -51,6 +52,23 @@ describe('saveVisit', () => {
       expect(getQuote(id).attendees).toMatchObject([{ amountCents: expected }]);
     },
   );
+
+  test.each([
+    ['the catalog fare', 'kuehtai', null, 6300],
+    ['a fare kept earlier', 'kuehtai', '50', 5000],
+    ['the absence of a fare', 'eislaufplatz-zirl', null, null],
+  ])('undoing a kept fare restores %s', async (_title, id, earlierAmountText, expectedCents) => {
+    const { store, addVisit, getQuote } = await createVisitTestStore();
+    const createFields = (amountText: string) => ({
+      shouldKeepFares: true,
+      attendees: [createInput(anna, { amountText })],
+    });
+    if (earlierAmountText) await addVisit(id, createFields(earlierAmountText));
+    const draft = { ...createDraft('a', id), ...createFields('4,50') };
+    const undoChanges = await store.dispatch(saveVisit(draft, getQuote(id, draft)));
+    await store.dispatch(commitChanges(undoChanges));
+    expect(getQuote(id).attendees[0]?.amountCents).toBe(expectedCents);
+  });
 
   test('a fare kept for a senior leaves the adult fallback and earlier visits unchanged', async () => {
     const { addVisit, getQuote, getVisit } = await createVisitTestStore();

@@ -9,6 +9,7 @@ import { combineVisits } from '../../domain/visits/duplicateVisits';
 import type { VisitDraft } from '../../domain/visits/visitDraft';
 import type { VisitQuote } from '../../domain/visits/visitQuote';
 import { createVisitRecords } from '../../domain/visits/visitRecords';
+import { selectFareResetChanges } from '../destinations/exploreSelectors';
 import { commitChanges } from '../records/recordThunks';
 import { selectDayLedger, selectLedger, selectVisit } from '../selectors/ledgerSelectors';
 import type { AppThunk, RootState } from '../storeTypes';
@@ -39,14 +40,15 @@ function createLinkedTripChanges(
 
 /** Writes the visit, its kept fares and the completion of its trip in one commit. */
 export function saveVisit(draft: VisitDraft, quote: VisitQuote, original?: Visit): CommitThunk {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     // The form has shown the limit warning for these amounts, so Home does not ask again.
     const confirmedEntries = quote.attendees
       .filter(({ exclusion, amountCents }) => exclusion === 'overLimit' && amountCents !== 0)
       .map(({ profile }) => ({ visitId: draft.visitId, profileId: profile.id }));
     if (confirmedEntries.length > 0) await dispatch(confirmOverLimitAmounts(confirmedEntries));
 
-    return dispatch(
+    const previousFares = getState().records.tables.fare;
+    const undoChanges = await dispatch(
       commitChanges((state) => {
         const createdAt = original?.createdAt ?? getNextCreatedAt(state, quote);
         const changes = createVisitRecords(draft, quote, createdAt).map(createSaveChange);
@@ -55,6 +57,15 @@ export function saveVisit(draft: VisitDraft, quote: VisitQuote, original?: Visit
           ? [...changes, createSaveChange({ ...trip, status: 'done', visitId: draft.visitId })]
           : changes;
       }),
+    );
+    if (!draft.shouldKeepFares || !quote.season) return undoChanges;
+
+    // The inverse of a new record is a tombstone, which would also remove the overridden catalog fare.
+    const resetChanges = selectFareResetChanges(getState(), quote.season.id, quote.destination.id);
+    return undoChanges.map(
+      (change) =>
+        resetChanges.find(({ record: { id } }) => id === change.record.id && !previousFares[id]) ??
+        change,
     );
   };
 }
