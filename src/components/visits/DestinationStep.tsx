@@ -3,15 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { DestinationPicker } from '../destinations/DestinationPicker';
 import { Screen } from '../ui/Screen';
 
-interface DestinationStepProps {
-  onSelect: (destinationId: string) => void;
-  onBack?: () => void;
-}
-
-export function DestinationStep({ onSelect, onBack }: DestinationStepProps) {
+export function DestinationStep({ onSelect }: { onSelect: (destinationId: string) => void }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('visits.form.pickDestination')} isScrollable={false} onBack={onBack}>
+    <Screen title={t('visits.form.pickDestination')} isScrollable={false}>
       <DestinationPicker onSelect={onSelect} />
     </Screen>
   );

@@ -36,9 +36,10 @@ export function VisitForm({
   const { t } = useTranslation();
   const form = useVisitForm(initialDraft, original, draftId);
   const photo = useVisitPhoto(form);
-  const { draft, quote, updateDraft } = form;
-  const [isPickingDestination, setIsPickingDestination] = useState(false);
+  const { draft, quote, updateDraft, isPickingDestination, setIsPickingDestination } = form;
   const [isMissingInputShown, setIsMissingInputShown] = useState(false);
+  // A visit that is opened from Memories shows its photo without scrolling.
+  const [isPhotoFirst] = useState(initialDraft.photoId !== null);
 
   function selectDestination(destinationId: string): void {
     const productKey =
@@ -48,13 +49,7 @@ export function VisitForm({
     setIsPickingDestination(false);
   }
 
-  if (isPickingDestination) {
-    return (
-      <DestinationStep onSelect={selectDestination} onBack={() => setIsPickingDestination(false)} />
-    );
-  }
-  // A visit that is opened from Memories shows its photo without scrolling.
-  const isPhotoFirst = form.pristineDraft.photoId !== null;
+  if (isPickingDestination) return <DestinationStep onSelect={selectDestination} />;
   const photoField = <VisitPhotoField form={form} photo={photo} />;
   return (
     <Screen

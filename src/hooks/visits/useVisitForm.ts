@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { Visit } from '../../domain/records';
@@ -25,37 +26,60 @@ function useRecoveredDraft(draftId: string | undefined): VisitDraft | undefined 
   return draft;
 }
 
+/** Returns the fields of `nextDraft` that differ from `baseDraft` and that `draft` has not edited. */
+function getUneditedChanges(
+  baseDraft: VisitDraft,
+  nextDraft: VisitDraft,
+  draft: VisitDraft,
+): Partial<VisitDraft> {
+  const keys = (Object.keys(draft) as (keyof VisitDraft)[]).filter(
+    (key) =>
+      isDeepEqual(baseDraft[key], draft[key]) && !isDeepEqual(baseDraft[key], nextDraft[key]),
+  );
+  return Object.fromEntries(keys.map((key) => [key, nextDraft[key]]));
+}
+
 export function useVisitForm(
   initialDraft: VisitDraft,
   original: Visit | undefined,
   draftId: string | undefined,
 ) {
-  const [pristineDraft] = useState(initialDraft);
   const recoveredDraft = useRecoveredDraft(draftId);
-  const { control, handleSubmit, setValues } = useForm({
-    defaultValues: recoveredDraft ?? pristineDraft,
+  const { control, getValues, handleSubmit, setValues } = useForm({
+    defaultValues: recoveredDraft ?? initialDraft,
     resolver: zodResolver(visitFormSchema),
     mode: 'onChange',
   });
+  // Sync can change the stored visit during an edit; saving must not revert that change.
+  const baseDraftRef = useRef(initialDraft);
+  useEffect(() => {
+    const fields = getUneditedChanges(baseDraftRef.current, initialDraft, getValues());
+    baseDraftRef.current = initialDraft;
+    if (Object.keys(fields).length > 0) setValues(fields);
+  }, [getValues, initialDraft, setValues]);
+
   const draft = useWatch({ control, compute: (values: VisitDraft) => ({ ...values }) });
   const destination = useDestinationLookup()(draft.destinationId);
   const quote = useAppSelector(
     (state) => selectVisitQuote(state, draft, destination, original),
     isDeepEqual,
   );
-  const disableDiscardGuard = useDiscardGuard(
-    recoveredDraft !== undefined || !isDeepEqual(pristineDraft, draft),
-  );
+  const hasUnsavedInput = recoveredDraft !== undefined || !isDeepEqual(initialDraft, draft);
+  const [isPickingDestination, setIsPickingDestination] = useState(false);
+  // The system's back action returns from the destination picker to the form.
+  usePreventRemove(isPickingDestination, () => setIsPickingDestination(false));
+  const disableDiscardGuard = useDiscardGuard(hasUnsavedInput && !isPickingDestination);
   const updateDraft = (fields: Partial<VisitDraft>) => setValues(fields);
   return {
     control,
     handleSubmit,
-    pristineDraft,
     draft,
     quote,
     original,
     updateDraft,
     disableDiscardGuard,
+    isPickingDestination,
+    setIsPickingDestination,
   };
 }
 
