@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createFakeImageExporter } from '../../../dev/fakes/createFakeImageExporter';
@@ -6,14 +5,6 @@ import { createFakePhotoStorage } from '../../../dev/fakes/createFakePhotoStorag
 import { flushFrames, renderApp } from '../../../test/helpers/renderApp';
 import { createTestStore } from '../../../test/helpers/createTestStore';
 import { selectMemories } from '../../store/memories/memorySelectors';
-
-// The query cache's five-minute garbage collection timers would keep the process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 const HIDDEN = { includeHiddenElements: true };
 

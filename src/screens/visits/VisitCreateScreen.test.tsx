@@ -1,6 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import { AppState } from 'react-native';
 
 import { pinClock } from '../../../test/helpers/clock';
@@ -10,14 +8,6 @@ import type { AppServices } from '../../services/AppServices';
 import { selectPendingVisitForm } from '../../store/visits/visitPhotos';
 
 const FORM_OPTIONS = { scenario: 'single', path: 'visits/new?destinationId=kuehtai' } as const;
-
-// The query cache keeps a photo's URI for five minutes, and that timer must not keep jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 async function pressControl(testId: string) {
   fireEvent.press(await screen.findByTestId(testId));
