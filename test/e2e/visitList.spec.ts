@@ -63,6 +63,19 @@ test('the list starts empty, filters by profile and category, and merges a dupli
   await page.getByLabel('Ticket of Clara').selectOption('youth');
   await saveVisitForm(page);
   await expect(page.getByTestId('visit-row')).toContainText('€53.50');
+
+  await test.step('a list emptied under the form shows its row again after Undo', async () => {
+    await page.getByTestId('visit-row').click();
+    await page.getByTestId('visit-form').getByRole('checkbox', { name: 'Clara' }).click();
+    // Leaving the destination picker returns to the edited form without a discard dialog.
+    await page.getByTestId('visit-destination').click();
+    await page.getByTestId('header-back').click();
+    await saveVisitForm(page);
+    await expect(page.getByText('No matching visits')).toBeVisible();
+    await page.getByTestId('toast-action').last().click();
+    await expect(page.getByTestId('visit-row')).toBeVisible();
+  });
+
   await page.getByRole('checkbox', { name: 'Museums' }).click();
   await page.getByRole('button', { name: 'Show all visits' }).click();
   await expect(monthHeader).toContainText('1 visit · €227.50');

@@ -1,6 +1,5 @@
 import type { Destination } from '../destinations';
 import type { Category } from '../enums';
-import { groupByKey } from '../groupByKey';
 import { getIsoMonth, type IsoMonth } from '../isoDate';
 import { getTotals, type DayLedger, type Totals } from '../ledger';
 import type { Visit } from '../records';
@@ -14,6 +13,18 @@ export interface VisitFilter {
 export type VisitListItem =
   | ({ type: 'month'; key: string; month: IsoMonth } & Totals)
   | { type: 'visit'; key: string; visit: Visit };
+
+/** Lazily groups chronological `days` by month; months and their days are yielded latest first. */
+function* iterateMonths(days: readonly DayLedger[]): Generator<[IsoMonth, DayLedger[]]> {
+  let endIndex = days.length;
+  for (let lastDay = days.at(-1); lastDay; lastDay = days[endIndex - 1]) {
+    const month = getIsoMonth(lastDay.date);
+    let startIndex = endIndex - 1;
+    while (days[startIndex - 1]?.date.startsWith(month)) startIndex -= 1;
+    yield [month, days.slice(startIndex, endIndex).reverse()];
+    endIndex = startIndex;
+  }
+}
 
 /**
  * Returns the latest `maximumVisitCount` visits that match `filter`, each month preceded by its
@@ -47,8 +58,7 @@ export function buildVisitList(
 
   const items: VisitListItem[] = [];
   let visitCount = 0;
-  const daysByMonth = groupByKey([...days].reverse(), (day) => getIsoMonth(day.date));
-  for (const [month, monthDays] of daysByMonth) {
+  for (const [month, monthDays] of iterateMonths(days)) {
     const headerIndex = items.length;
     for (const day of monthDays) {
       for (const visit of day.visits.concat(day.orphanedVisits).filter(matchesFilter).reverse()) {

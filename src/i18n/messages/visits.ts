@@ -84,7 +84,7 @@ export const visits = defineMessages({
       cancel: 'Keep €0',
     },
     repeat: {
-      title: 'Been again?',
+      title: 'Repeat a visit',
       subtitle: 'One tap logs it for today',
       duplicate: 'Logged today',
       overLimit: 'Limit reached',
@@ -135,7 +135,7 @@ export const visits = defineMessages({
       amountOf: 'Ersparnis von {{name}}',
       amount: 'Preis',
       keepFare: 'Als Tarif merken',
-      keepFareHint: 'Dein Preis steht hier nächstes Mal schon drin',
+      keepFareHint: 'Gilt auch beim nächsten Besuch',
       companion: 'Begleitung (optional)',
       companionPlaceholder: 'Wer war noch mit?',
       total: 'Ersparnis',
@@ -177,7 +177,7 @@ export const visits = defineMessages({
       save: 'Trotzdem speichern',
     },
     merge: {
-      title: 'Besuche zusammenführen',
+      title: 'Doppelter Besuch',
       action: 'Zusammenführen',
       message: 'Aus den zwei Besuchen wird dieser eine, und jede Person zählt einmal.',
       choosePhoto: 'Ein Besuch hat ein Foto. Welches bleibt?',
@@ -203,7 +203,7 @@ export const visits = defineMessages({
     },
     repeat: {
       title: 'Wieder dort gewesen?',
-      subtitle: 'Einmal tippen trägt den Besuch für heute ein',
+      subtitle: 'Antippen und für heute eintragen',
       duplicate: 'Heute eingetragen',
       overLimit: 'Limit erreicht',
       missingFare: 'Preis prüfen',
