@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { DESIGN_NUMBERS, getTheme } from '../../src/config/designs';
@@ -33,21 +33,21 @@ async function measureLowestContrast(container: Locator, textColor: string) {
   return lowestContrast;
 }
 
-const getBackgroundColor = (design: number, mode: ColorMode) =>
-  `rgb(${parseHexColor(getTheme(design, mode).colors.background).join(', ')})`;
+/** Switches the system to `mode` and expects Home to take that background of `design`. */
+async function emulateSystemMode(page: Page, design: number, mode: ColorMode) {
+  await page.emulateMedia({ colorScheme: mode });
+  await expect(page.getByTestId('home-screen')).toHaveCSS(
+    'background-color',
+    `rgb(${parseHexColor(getTheme(design, mode).colors.background).join(', ')})`,
+  );
+}
 
-for (const mode of ['light', 'dark'] as const) {
-  test(`text over the illustration has a contrast of 4.5:1 in all ${mode} designs`, async ({
-    page,
-  }) => {
-    for (const design of DESIGN_NUMBERS) {
-      await openApp(page, '/', {
-        scenario: 'family',
-        visitCount: 61,
-        language: 'de',
-        design,
-        mode,
-      });
+for (const design of DESIGN_NUMBERS) {
+  test(`design ${design}: text over the illustration has a contrast of 4.5:1`, async ({ page }) => {
+    await openApp(page, '/', { scenario: 'family', visitCount: 61, language: 'de', design });
+    await page.getByTestId('break-even-celebration').getByLabel('Schließen').click();
+    for (const mode of ['light', 'dark'] as const) {
+      await emulateSystemMode(page, design, mode);
       for (const width of [320, 390]) {
         await page.setViewportSize({ width, height: 568 });
         const contrast = await measureLowestContrast(
@@ -55,7 +55,7 @@ for (const mode of ['light', 'dark'] as const) {
           getTheme(design, mode).colors.onHero,
         );
         expect
-          .soft(contrast, `design ${design}, width ${width}`)
+          .soft(contrast, `${mode}, width ${width}`)
           .toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
       }
     }
@@ -76,11 +76,6 @@ test('a chosen design survives a reload and follows the system mode live', async
   await page.getByTestId('design-4').click();
   await expect(page.getByTestId('design-4')).toBeChecked();
   await page.goto('/');
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expect(page.getByTestId('home-screen')).toHaveCSS(
-      'background-color',
-      getBackgroundColor(4, colorScheme),
-    );
-  }
+  await emulateSystemMode(page, 4, 'light');
+  await emulateSystemMode(page, 4, 'dark');
 });

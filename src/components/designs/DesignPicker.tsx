@@ -51,14 +51,14 @@ export function DesignPicker() {
               <HeroIllustration design={design} />
               <View style={[styles.swatch, { backgroundColor: colors.primary }]} />
               <View style={[styles.swatch, { backgroundColor: colors.accent }]} />
+              <View style={styles.status}>
+                {isSelected && <Icon name="checkmark-circle" size={18} color="onHero" />}
+                {isLocked && !isFree && <LockIcon color="onHero" />}
+              </View>
             </View>
-            <Row gap="xxs" style={styles.caption}>
-              <Text variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.name}>
-                {t(`designs.names.${getDesignName(design)}`)}
-              </Text>
-              {isSelected && <Icon name="checkmark-circle" size={18} color="primaryText" />}
-              {isLocked && !isFree && <LockIcon />}
-            </Row>
+            <Text variant="captionStrong" maxFontSizeMultiplier={1.3} style={styles.name}>
+              {t(`designs.names.${getDesignName(design)}`)}
+            </Text>
           </Touchable>
         );
       })}
@@ -92,6 +92,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.onHero,
   },
-  caption: { padding: 6 },
-  name: { flex: 1 },
+  status: { position: 'absolute', right: spacing.xs, bottom: spacing.xxs },
+  name: { paddingVertical: 6, paddingLeft: 6 },
 }));

@@ -5,6 +5,7 @@ import {
   parseHexColor,
 } from '../../../test/helpers/contrast';
 import { TONES } from '../../components/ui/tones';
+import { CATEGORIES } from '../../domain/enums';
 import { PROFILE_COLORS, PROFILE_TEXT_COLOR } from '../profileColors';
 import type { AppTheme } from '../theme';
 
@@ -62,10 +63,22 @@ test('opaque tokens are six-digit hex colours, so that an alpha suffix is valid'
   }
 });
 
-test('the 16 palettes differ in background, primary, accent and heroGradient', () => {
+test('the 16 palettes differ in background, primary, accent, heroGradient and every category colour', () => {
   for (const token of ['background', 'primary', 'accent'] as const)
     expect(new Set(THEMES.map(({ colors }) => colors[token])).size).toBe(16);
   expect(new Set(THEMES.map(({ heroGradient }) => heroGradient.join())).size).toBe(16);
+  for (const category of CATEGORIES)
+    expect(new Set(THEMES.map(({ categoryColors }) => categoryColors[category])).size).toBe(16);
+});
+
+test.each(THEMES)('design $design, $mode: category colours have an RGB distance of 40', (theme) => {
+  const colors = Object.values(theme.categoryColors).map(parseHexColor);
+  const distances = colors.flatMap((left, index) =>
+    colors
+      .slice(index + 1)
+      .map((right) => Math.hypot(...left.map((value, channel) => value - right[channel]))),
+  );
+  expect(Math.min(...distances)).toBeGreaterThanOrEqual(40);
 });
 
 test.each(DESIGN_NUMBERS)(

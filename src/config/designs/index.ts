@@ -8,7 +8,7 @@ import { larch } from './definitions/larch';
 import { meadow } from './definitions/meadow';
 import { night } from './definitions/night';
 import { summit } from './definitions/summit';
-import { CATEGORY_COLORS, SHARED_COLORS } from './sharedColors';
+import { SHARED_COLORS } from './sharedColors';
 
 /** In the order of `Settings.design`. Functions, so that only the designs in use are evaluated. */
 const DESIGN_LOADERS = {
@@ -33,13 +33,13 @@ export function getDesignName(design: number): DesignName {
 const loadDesign = (design: number) => DESIGN_LOADERS[getDesignName(design)]();
 
 function createTheme(design: number, mode: ColorMode): AppTheme {
-  const { heroGradient, ...colors } = loadDesign(design)[mode];
+  const { heroGradient, categoryColors, ...colors } = loadDesign(design)[mode];
   return {
     design,
     mode,
     colors: { ...SHARED_COLORS[mode], ...colors },
     heroGradient,
-    categoryColors: CATEGORY_COLORS[mode],
+    categoryColors,
   };
 }
 

@@ -18,6 +18,14 @@ export const alpenglow: Design = {
     accent: '#C92A5B',
     onAccent: '#FFFFFF',
     heroGradient: ['#2E1040', '#74205A', '#B23A5A'],
+    categoryColors: {
+      lift: '#B82453',
+      pool: '#3F5FB5',
+      ice_rink: '#7B3FB8',
+      museum: '#86600F',
+      sauna: '#B8431A',
+      other: '#6B5568',
+    },
   },
   dark: {
     background: '#190D18',
@@ -33,6 +41,14 @@ export const alpenglow: Design = {
     accent: '#FF9A76',
     onAccent: '#33122B',
     heroGradient: ['#260D36', '#5F1A4D', '#9A3150'],
+    categoryColors: {
+      lift: '#FF8FB1',
+      pool: '#9DB6FF',
+      ice_rink: '#D3A4FF',
+      museum: '#F2C879',
+      sauna: '#FF9A76',
+      other: '#CDB6C8',
+    },
   },
   drawScene: () => ({
     glow: { x: 190, y: 162, color: '#FFB070' },

@@ -42,6 +42,14 @@ export const city: Design = {
     accent: '#C8322B',
     onAccent: '#FFFFFF',
     heroGradient: ['#1A1D26', '#363E52', '#5C6178'],
+    categoryColors: {
+      lift: '#3B4560',
+      pool: '#246F8C',
+      ice_rink: '#6D5A9E',
+      museum: '#82621F',
+      sauna: '#B92E28',
+      other: '#4B6B3C',
+    },
   },
   dark: {
     background: '#111215',
@@ -57,6 +65,14 @@ export const city: Design = {
     accent: '#FF8272',
     onAccent: '#1D2026',
     heroGradient: ['#171A22', '#2C3344', '#4D5268'],
+    categoryColors: {
+      lift: '#E3C88F',
+      pool: '#7FC0DB',
+      ice_rink: '#B9A8E3',
+      museum: '#CDD1D9',
+      sauna: '#FF8272',
+      other: '#9FC493',
+    },
   },
   drawScene: () => ({
     glow: { x: 190, y: 140, color: '#F2C79B' },

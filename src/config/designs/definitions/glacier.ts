@@ -18,6 +18,14 @@ export const glacier: Design = {
     accent: '#1668D6',
     onAccent: '#FFFFFF',
     heroGradient: ['#082B59', '#0E4F94', '#1A6CB0'],
+    categoryColors: {
+      lift: '#1259BA',
+      pool: '#087080',
+      ice_rink: '#6A4BC4',
+      museum: '#4E5F78',
+      sauna: '#B23A62',
+      other: '#1E7350',
+    },
   },
   dark: {
     background: '#08131F',
@@ -33,6 +41,14 @@ export const glacier: Design = {
     accent: '#6FB1FF',
     onAccent: '#08203A',
     heroGradient: ['#071F42', '#0C3F78', '#165C99'],
+    categoryColors: {
+      lift: '#6FB1FF',
+      pool: '#5ED6E8',
+      ice_rink: '#BBA9FF',
+      museum: '#B4C4D9',
+      sauna: '#FF9DB8',
+      other: '#7EDCB0',
+    },
   },
   drawScene: () => ({
     glow: { x: 250, y: 160, color: '#C9F1FF' },

@@ -18,6 +18,14 @@ export const lake: Design = {
     accent: '#FFC53D',
     onAccent: '#082B2E',
     heroGradient: ['#04303A', '#075863', '#0D777A'],
+    categoryColors: {
+      lift: '#08706A',
+      pool: '#1565B0',
+      ice_rink: '#5E55B8',
+      museum: '#866300',
+      sauna: '#B5452C',
+      other: '#47731F',
+    },
   },
   dark: {
     background: '#061617',
@@ -33,6 +41,14 @@ export const lake: Design = {
     accent: '#FFD166',
     onAccent: '#06282B',
     heroGradient: ['#03252E', '#064852', '#0B666A'],
+    categoryColors: {
+      lift: '#56D9C6',
+      pool: '#74BDFF',
+      ice_rink: '#B5B0FF',
+      museum: '#FFD166',
+      sauna: '#FF9E85',
+      other: '#A9DB7C',
+    },
   },
   drawScene: () => ({
     glow: { x: 210, y: 146, color: '#D2FBE0' },

@@ -18,6 +18,14 @@ export const larch: Design = {
     accent: '#B8480F',
     onAccent: '#FFFFFF',
     heroGradient: ['#35190E', '#73330F', '#A3520F'],
+    categoryColors: {
+      lift: '#A8430C',
+      pool: '#23696B',
+      ice_rink: '#4F5E94',
+      museum: '#7F6200',
+      sauna: '#962F4A',
+      other: '#52691F',
+    },
   },
   dark: {
     background: '#17110A',
@@ -33,6 +41,14 @@ export const larch: Design = {
     accent: '#FF9A52',
     onAccent: '#2E1D0E',
     heroGradient: ['#2A140B', '#5E2A0E', '#8C450E'],
+    categoryColors: {
+      lift: '#FF9A52',
+      pool: '#7FCBC4',
+      ice_rink: '#AAB6E6',
+      museum: '#EDCB5C',
+      sauna: '#F59AA6',
+      other: '#B4CC7A',
+    },
   },
   drawScene: () => ({
     glow: { x: 190, y: 156, color: '#FFD983' },

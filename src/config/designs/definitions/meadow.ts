@@ -18,6 +18,14 @@ export const meadow: Design = {
     accent: '#B92F78',
     onAccent: '#FFFFFF',
     heroGradient: ['#123F5C', '#17607F', '#21788A'],
+    categoryColors: {
+      lift: '#3A701A',
+      pool: '#14708A',
+      ice_rink: '#6B4FB5',
+      museum: '#85610A',
+      sauna: '#B02C72',
+      other: '#A5472A',
+    },
   },
   dark: {
     background: '#0D150C',
@@ -33,6 +41,14 @@ export const meadow: Design = {
     accent: '#FF9CC8',
     onAccent: '#172A14',
     heroGradient: ['#0D3048', '#124F6B', '#1B6878'],
+    categoryColors: {
+      lift: '#A5D46F',
+      pool: '#72CDE0',
+      ice_rink: '#C0AEFA',
+      museum: '#F2D264',
+      sauna: '#FF9CC8',
+      other: '#F5A67F',
+    },
   },
   drawScene: () => ({
     glow: { x: 190, y: 150, color: '#F1FAC8' },

@@ -18,6 +18,14 @@ export const night: Design = {
     accent: '#6340DB',
     onAccent: '#FFFFFF',
     heroGradient: ['#0B0824', '#241663', '#48309A'],
+    categoryColors: {
+      lift: '#5B38D0',
+      pool: '#1F62B8',
+      ice_rink: '#0E6F7A',
+      museum: '#8A5E00',
+      sauna: '#B02F80',
+      other: '#5C5880',
+    },
   },
   dark: {
     background: '#0B0919',
@@ -33,6 +41,14 @@ export const night: Design = {
     accent: '#FFD37A',
     onAccent: '#1A1440',
     heroGradient: ['#100B30', '#201457', '#3D2888'],
+    categoryColors: {
+      lift: '#B39DFF',
+      pool: '#7DB8FF',
+      ice_rink: '#72E0E6',
+      museum: '#FFD37A',
+      sauna: '#FF94D2',
+      other: '#C5C2DB',
+    },
   },
   drawScene: () => ({
     glow: { x: 190, y: 170, color: '#B78CF5' },

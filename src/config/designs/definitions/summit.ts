@@ -18,6 +18,14 @@ export const summit: Design = {
     accent: '#FF6B6B',
     onAccent: '#12122E',
     heroGradient: ['#12122E', '#1B3F73', '#2A7480'],
+    categoryColors: {
+      lift: '#2F5FC4',
+      pool: '#0B7590',
+      ice_rink: '#6650C7',
+      museum: '#9A5B12',
+      sauna: '#B93C3C',
+      other: '#3E7350',
+    },
   },
   dark: {
     background: '#0F1218',
@@ -33,6 +41,14 @@ export const summit: Design = {
     accent: '#FF7B7B',
     onAccent: '#12122E',
     heroGradient: ['#14163A', '#1A3A5C', '#25646E'],
+    categoryColors: {
+      lift: '#8FB2FF',
+      pool: '#5FCBE6',
+      ice_rink: '#B7A8FF',
+      museum: '#E8B26B',
+      sauna: '#FF9C94',
+      other: '#8FD0A5',
+    },
   },
   drawScene: () => ({
     glow: { x: 225, y: 158, color: '#FFC2A0' },
