@@ -4,6 +4,7 @@ import { createFakeImageExporter } from '../../../dev/fakes/createFakeImageExpor
 import { createFakePhotoStorage } from '../../../dev/fakes/createFakePhotoStorage';
 import { flushFrames, renderApp } from '../../../test/helpers/renderApp';
 import { createTestStore } from '../../../test/helpers/createTestStore';
+import { saveSeasonCard, selectSeasonCards } from '../../store/cards/seasonCards';
 import { selectMemories } from '../../store/memories/memorySelectors';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -49,4 +50,24 @@ test('a photo that fails to load cancels the capture with a message', async () =
   expect(saveImage.mock.calls.length).toBe(0);
   expect(screen.getByText(/A photo could not be loaded/)).toBeOnTheScreen();
   expect(screen.queryByTestId('card-export-stage', HIDDEN)).toBeNull();
+});
+
+test('cardId opens the season, template, format and figures of the saved card', async () => {
+  const { store, services } = await createTestStore({ scenario: 'demo' });
+  await store.dispatch(
+    saveSeasonCard('season-2025', {
+      template: 3,
+      format: 'square',
+      figures: ['visitCount'],
+      photoIds: [],
+    }),
+  );
+  const [{ id }] = selectSeasonCards(store.getState());
+  await renderApp({ path: `season/card?cardId=${id}`, services });
+
+  expect(screen.getByTestId('card-template-poster')).toBeChecked();
+  expect(screen.getByTestId('card-format-square')).toBeChecked();
+  expect(
+    within(screen.getByTestId('card-preview')).getByLabelText(/^Season 2025\/26, Visits: \d+$/),
+  ).toBeOnTheScreen();
 });

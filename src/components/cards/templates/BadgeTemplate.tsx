@@ -61,7 +61,7 @@ export function BadgeTemplate() {
       <View
         style={{
           flex: 1,
-          justifyContent: 'space-between',
+          gap: toPoints(12, 4),
           paddingHorizontal: toPoints(20, 16),
           paddingVertical: toPoints(34, 16),
           borderRadius: toPoints(16),
@@ -78,7 +78,7 @@ export function BadgeTemplate() {
             gap: toPoints(16, 12),
           }}
         >
-          <Emblem size={toPoints(200, 146)} />
+          <Emblem size={toPoints(184, 146)} />
           <CardHeadline
             size={toPoints(50, 44)}
             width={toPoints(288, 146)}

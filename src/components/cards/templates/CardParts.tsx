@@ -65,7 +65,7 @@ export function CardHeadline({
 export function CardDetails({ color, labelColor = color, width, isCentered }: PartProps) {
   const { details, format, toPoints } = useCard();
   const columnGap = toPoints(12, 16);
-  const minWidth = format === 'story' ? width / 2 - columnGap : undefined;
+  const columnWidth = format === 'story' ? width / 2 - columnGap : undefined;
   return (
     <View
       style={{
@@ -78,14 +78,15 @@ export function CardDetails({ color, labelColor = color, width, isCentered }: Pa
       }}
     >
       {details.map(({ figure, value, label }) => (
-        <View key={figure} style={{ minWidth, maxWidth: width }}>
+        <View key={figure} style={{ width: columnWidth, maxWidth: width }}>
           <CardText size={toPoints(11, 9)} color={labelColor} isCentered={isCentered}>
             {label}
           </CardText>
           <CardText
             isHeavy
             size={toPoints(19, 15)}
-            fitWidth={width * 0.66}
+            fitWidth={columnWidth ?? Math.min(width, toPoints(200))}
+            numberOfLines={format === 'story' && figure === 'topDestination' ? 2 : 1}
             color={color}
             isCentered={isCentered}
           >

@@ -16,8 +16,16 @@ interface CardTextProps {
   /** The text shrinks to fit this many points. */
   fitWidth?: number;
   isHeavy?: boolean;
-  numberOfLines?: number;
+  numberOfLines?: 1 | 2;
   isCentered?: boolean;
+}
+
+/** Returns the length of the longer line after the most even break of `text` at a space. */
+function getWrappedLineLength(text: string): number {
+  return Math.min(
+    text.length,
+    ...[...text.matchAll(/ /g)].map(({ index }) => Math.max(index, text.length - index - 1)),
+  );
 }
 
 /** Part of an image, so it ignores the system's text size. */
@@ -31,7 +39,8 @@ export function CardText({
   isCentered,
 }: CardTextProps) {
   const { colors } = useTheme();
-  const fittingSize = (fitWidth * numberOfLines) / (children.length * CHARACTER_WIDTH_RATIO);
+  const lineLength = numberOfLines === 1 ? children.length : getWrappedLineLength(children);
+  const fittingSize = fitWidth / (lineLength * CHARACTER_WIDTH_RATIO);
   const fontSize = Math.max(size * MINIMUM_FONT_SCALE, Math.min(size, fittingSize));
   return (
     <Text

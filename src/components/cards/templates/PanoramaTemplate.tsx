@@ -13,7 +13,7 @@ export function PanoramaTemplate() {
   const paddingHorizontal = toPoints(28, 22);
   return (
     <View style={{ flex: 1, backgroundColor: getGroundColor(design) }}>
-      <View style={{ flex: 1, paddingHorizontal, paddingTop: toPoints(64, 18) }}>
+      <View style={{ flex: 1, paddingHorizontal, paddingTop: toPoints(56, 18) }}>
         <HeroIllustration />
         <CardHeadline size={toPoints(80, 44)} width={toPoints(304, 210)} color="onHero" />
       </View>
