@@ -4,12 +4,22 @@ import type { ImageExporter, ImageRequest } from '../../../src/services/imageExp
 import type { Permission } from '../../fakes/permissions';
 import { downloadFile } from './downloadFile';
 
+/** html2canvas otherwise clones the whole page and copies every computed style of each SVG element. */
+function excludeOtherElements(target: Node): void {
+  for (const element of document.body.querySelectorAll('*'))
+    element.toggleAttribute(
+      'data-html2canvas-ignore',
+      !element.contains(target) && !target.contains(element),
+    );
+}
+
 async function downloadImage({
   view,
   widthPixels,
   heightPixels,
   fileName,
 }: ImageRequest): Promise<void> {
+  if (view instanceof Node) excludeOtherElements(view);
   const dataUri = await captureRef(view, {
     format: 'png',
     result: 'data-uri',
