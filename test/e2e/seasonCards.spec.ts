@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { downloadCardImage } from './support/cardImages';
 import { expect, openApp, test } from './support/fixtures';
+import { logVisit } from './support/visits';
 
 test('the free tier saves a 1080×1920 card at once, and the collage opens the Pro screen', async ({
   page,
@@ -69,6 +70,35 @@ test('with reduced motion, break-even has no confetti, leads to the card and app
   await page.goto('/');
   await page.getByTestId('home-profile-row').first().waitFor();
   await expect(page.getByTestId('break-even-celebration')).toHaveCount(0);
+});
+
+test('at 320×568, a repeat that pays off shows the celebration and Undo, which resets it', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/', { scenario: 'single' });
+  await logVisit(page, { destination: 'Axamer Lizum', date: '2027-01-02', amounts: ['499'] });
+  const cardButton = page.getByText('Make a season card');
+  async function repeatVisit() {
+    await page.getByTestId('home-hero').hover();
+    await page.mouse.wheel(0, 140);
+    await expect(page.getByTestId('home-repeat-visit')).toBeInViewport({ ratio: 1 });
+    await page.getByTestId('home-repeat-visit').click();
+  }
+
+  await repeatVisit();
+  await expect(cardButton).toBeInViewport({ ratio: 1 });
+  await page.getByTestId('toast-action').click();
+  await expect(page.getByTestId('home-break-even-status')).toHaveText('€1 to go');
+  await expect(cardButton).toHaveCount(0);
+  // A reload would abort the pending write of the cleared flag.
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toMatch(/seasonIds\W+\[\]/);
+
+  await page.reload();
+  await repeatVisit();
+  await expect(cardButton).toBeInViewport({ ratio: 1 });
 });
 
 test('the confetti lets taps through and ends by itself', async ({ page }) => {

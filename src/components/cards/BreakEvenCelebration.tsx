@@ -1,21 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useAppSelector } from '../../hooks/storeHooks';
-import { selectHasReachedBreakEven, selectIsCelebrated } from '../../store/cards/celebration';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useErrorHandler } from '../../hooks/useErrorHandler';
+import {
+  selectHasReachedBreakEven,
+  selectIsCelebrated,
+  setCelebrated,
+} from '../../store/cards/celebration';
 import { CelebrationBanner } from './CelebrationBanner';
 
-/** Starts when Home is in view, and stays after the season has been marked as celebrated. */
-function CelebrationTrigger({ seasonId }: { seasonId: string }) {
-  const isFocused = useIsFocused();
-  const isCelebrated = useAppSelector((state) => selectIsCelebrated(state, seasonId));
-  const [hasStarted, setHasStarted] = useState(false);
-  if (isFocused && !isCelebrated && !hasStarted) setHasStarted(true);
-  return hasStarted ? <CelebrationBanner seasonId={seasonId} /> : null;
-}
-
-/** Marks the household's break-even, once per season and device. */
+/** Marks the household's break-even once per season and device, starting when Home is focused. */
 export function BreakEvenCelebration({ seasonId }: { seasonId: string }) {
+  const dispatch = useAppDispatch();
+  const handleError = useErrorHandler();
+  const isFocused = useIsFocused();
   const hasReachedBreakEven = useAppSelector((state) => selectHasReachedBreakEven(state, seasonId));
-  return hasReachedBreakEven ? <CelebrationTrigger key={seasonId} seasonId={seasonId} /> : null;
+  const isCelebrated = useAppSelector((state) => selectIsCelebrated(state, seasonId));
+  const [startedSeasonId, setStartedSeasonId] = useState<string>();
+  const hasStarted = startedSeasonId === seasonId;
+  if (isFocused && hasReachedBreakEven && !isCelebrated && !hasStarted)
+    setStartedSeasonId(seasonId);
+
+  // Undoing the visit, or correcting its amount, clears the flag for the actual break-even.
+  useEffect(() => {
+    if (hasStarted) dispatch(setCelebrated(seasonId, hasReachedBreakEven)).catch(handleError);
+  }, [dispatch, handleError, hasReachedBreakEven, hasStarted, seasonId]);
+
+  return hasStarted && hasReachedBreakEven ? <CelebrationBanner seasonId={seasonId} /> : null;
 }

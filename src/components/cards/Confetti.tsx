@@ -13,10 +13,11 @@ import { PROFILE_COLORS } from '../../config/profileColors';
 
 const PARTICLE_COUNT = 36;
 const DURATION_MS = 1_800;
+const FALL_DISTANCE = 760;
 
 function Particle({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const distanceX = (index / PARTICLE_COUNT - 0.5) * 380;
-  const peakHeight = 160 + getNoise(index + 1) * 400;
+  const velocityY = -220 - getNoise(index + 1) * 440;
   const rotationDegrees = (getNoise(index + 50) - 0.5) * 1_400;
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();
@@ -24,7 +25,7 @@ function Particle({ index, progress }: { index: number; progress: SharedValue<nu
       opacity: Math.min(1, (1 - time) * 5),
       transform: [
         { translateX: distanceX * time },
-        { translateY: -peakHeight * Math.sin(time * Math.PI * 0.72) },
+        { translateY: velocityY * time + FALL_DISTANCE * time ** 2 },
         { rotate: `${rotationDegrees * time}deg` },
       ],
     };
@@ -33,7 +34,7 @@ function Particle({ index, progress }: { index: number; progress: SharedValue<nu
   return <Animated.View style={[styles.particle, { backgroundColor }, animatedStyle]} />;
 }
 
-/** One burst upwards from the top edge of its parent. Taps pass through it. */
+/** One burst from the top edge of its parent. Taps pass through it. */
 export function Confetti({ onFinish }: { onFinish: () => void }) {
   const progress = useSharedValue(0);
 

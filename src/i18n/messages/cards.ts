@@ -47,14 +47,13 @@ export const cards = defineMessages({
     noSeasonTitle: 'Season not found',
     noSeasonMessage: 'A card shows one season. Choose or start one first.',
     celebration: {
-      title_one: 'Summit reached: your pass has paid off!',
-      title_other: 'Summit reached: your passes have paid off!',
-      message: 'From here on, every visit is a gain.',
+      title_one: 'Your pass has paid off!',
+      title_other: 'Your passes have paid off!',
       action: 'Make a season card',
     },
   },
   de: {
-    title: 'Saisonkarte',
+    title: 'Saisonbild',
     template: 'Vorlage',
     templates: {
       panorama: 'Panorama',
@@ -65,7 +64,7 @@ export const cards = defineMessages({
     },
     format: 'Format',
     formats: { story: 'Story', square: 'Quadrat' },
-    figuresTitle: 'Auf der Karte',
+    figuresTitle: 'Auf dem Bild',
     figures: {
       savedAmount: 'Eintritt gespart',
       roi: 'Rendite',
@@ -95,16 +94,15 @@ export const cards = defineMessages({
     imageSaved: 'In deinen Fotos gespeichert',
     libraryDenied:
       'Gipfelplus darf nichts zu deinen Fotos hinzufügen. Erlaube es in den Geräteeinstellungen oder nutze „Teilen“.',
-    savedCards: 'Deine gespeicherten Karten',
-    delete: 'Karte löschen',
-    deleted: 'Karte gelöscht',
+    savedCards: 'Deine Saisonbilder',
+    delete: 'Saisonbild löschen',
+    deleted: 'Saisonbild gelöscht',
     noSeasonTitle: 'Saison nicht gefunden',
-    noSeasonMessage: 'Eine Karte zeigt eine Saison. Wähle oder starte zuerst eine.',
+    noSeasonMessage: 'Wähle oder starte zuerst die Saison, die das Bild zeigen soll.',
     celebration: {
-      title_one: 'Gipfel erreicht: Dein Ticket hat sich rentiert!',
-      title_other: 'Gipfel erreicht: Eure Tickets haben sich rentiert!',
-      message: 'Ab jetzt ist jeder Besuch ein Gewinn.',
-      action: 'Saisonkarte gestalten',
+      title_one: 'Dein Ticket hat sich rentiert!',
+      title_other: 'Eure Tickets haben sich rentiert!',
+      action: 'Saisonbild gestalten',
     },
   },
 });

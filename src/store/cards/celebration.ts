@@ -1,4 +1,5 @@
 import { defineDeviceValue } from '../device/defineDeviceValue';
+import { selectSeasonPhase } from '../seasons/seasonPhaseSelectors';
 import { selectSavings } from '../selectors/ledgerSelectors';
 import { selectSeasonById } from '../selectors/seasonSelectors';
 import type { AppThunk, RootState } from '../storeTypes';
@@ -7,13 +8,15 @@ const { selectValue, updateValue } = defineDeviceValue<{ seasonIds: string[] }>(
   seasonIds: [],
 });
 
-/** Whether the household's passes, which cost something, have paid off in an open season. */
+/** Whether the household's passes, which cost something, have paid off in a running season. */
 export function selectHasReachedBreakEven(state: RootState, seasonId: string): boolean {
   const { breakEvenDate, passPriceCents } = selectSavings(state, seasonId);
+  const season = selectSeasonById(state, seasonId);
   return (
     breakEvenDate !== null &&
     passPriceCents > 0 &&
-    selectSeasonById(state, seasonId)?.status === 'active'
+    season !== undefined &&
+    selectSeasonPhase(state, season) === 'running'
   );
 }
 
@@ -21,6 +24,9 @@ export function selectIsCelebrated(state: RootState, seasonId: string): boolean 
   return selectValue(state).seasonIds.includes(seasonId);
 }
 
-export function markCelebrated(seasonId: string): AppThunk {
-  return updateValue(({ seasonIds }) => ({ seasonIds: [...new Set([...seasonIds, seasonId])] }));
+export function setCelebrated(seasonId: string, isCelebrated: boolean): AppThunk {
+  return updateValue(({ seasonIds }) => {
+    const otherIds = seasonIds.filter((id) => id !== seasonId);
+    return { seasonIds: isCelebrated ? [...otherIds, seasonId] : otherIds };
+  });
 }
