@@ -50,3 +50,14 @@ test('Home shows the photo from a year ago and opens its visit', async ({ page }
   await expect(page).toHaveURL(/\/visits\/./);
   await expect(page.getByText(destinationName).last()).toBeVisible();
 });
+
+test('the only memory reappears when the deletion of its visit is undone', async ({ page }) => {
+  await openApp(page, '/memories', { scenario: 'single', photoCount: 1 });
+  await page.getByTestId('memory-tile').click();
+  await page.getByTestId('visit-delete').click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No memories yet')).toBeVisible();
+  await page.getByTestId('toast-action').click();
+  await expect(page.getByTestId('memory-tile')).toBeVisible();
+  await expect(page.getByTestId('memories-create-card')).toBeVisible();
+});

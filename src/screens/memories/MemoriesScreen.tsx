@@ -32,6 +32,8 @@ export function MemoriesScreen() {
   return (
     <Screen isScrollable={false} testID="memories-screen">
       <FlashList
+        // In the browser, a list that was emptied while hidden does not render its next first row.
+        key={rows.length === 0 ? 'empty' : 'populated'}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
