@@ -13,7 +13,7 @@ export function HelpButton({ topic }: { topic: HelpTopic }) {
       icon="help-circle-outline"
       variant="plain"
       color="textMuted"
-      label={t('help.title')}
+      label={`${t('help.title')}: ${t(`help.topics.${topic}.question`)}`}
       onPress={() => navigation.navigate('Help', { topic })}
     />
   );

@@ -15,7 +15,7 @@ export const help = defineMessages({
       roi: {
         question: 'What does ROI mean?',
         answer:
-          'Return on investment is your savings minus the pass price, divided by the pass price. It starts at −100 %, is 0 % when the pass has paid off, and +100 % when you have saved its price twice. A pass that cost nothing has no ROI.',
+          'Return on investment is your savings (the admission that you did not have to pay) minus the pass price, divided by the pass price. It starts at −100 %, is 0 % when the pass has paid off, and +100 % when you have saved its price twice. A pass that cost nothing has no ROI.',
       },
       fares: {
         question: 'Where do the fares come from?',
@@ -30,7 +30,7 @@ export const help = defineMessages({
       family: {
         question: 'How do I track my family?',
         answer:
-          'With Pro, each person has a profile with their own ticket type and pass price. Choose who came along and the product, and everyone gets their own fare. Home compares everyone’s savings with the price of all passes, and shows each person below.',
+          'With Pro, each person has a profile with their own ticket type and pass price. Choose who came along and the fare, and everyone gets the price for their ticket type. Home compares everyone’s savings with the price of all passes, and shows each person below.',
       },
       discounts: {
         question: 'Do partner discounts count?',
@@ -45,27 +45,27 @@ export const help = defineMessages({
       projection: {
         question: 'How does the projection work?',
         answer:
-          'It continues your own habits: last season’s if there is one, otherwise this season’s, with winter and summer kept apart. It is an estimate that knows nothing about snow or your plans, and it appears only after a few visits.',
+          'With Pro, Statistics continues your own habits: last season’s, adjusted to this season’s pace, or else this season’s, with winter and summer kept apart. It needs three visits per person, and four weeks of winter or a previous season.\n\nThe range allows for a quarter more or less than expected from now on. It is an estimate that knows nothing about snow or your plans.',
       },
       trips: {
         question: 'When do I get weather and reminders?',
         answer:
-          'A planned trip gets a forecast up to 7 days ahead; for a lift it is that of the valley station. Offline, the last forecast is shown for up to 6 hours. With Pro and notifications on, you are reminded at about 08:00 on the day.',
+          'A planned trip gets a forecast up to 7 days ahead; for a lift it is that of the valley station. Offline, the last forecast is shown for up to 6 hours. With Pro and notifications on, a trip with a reminder notifies you at about 08:00 on the day.',
       },
       sync: {
         question: 'How does sync work?',
         answer:
-          'Everything is saved on your phone first and works offline. Sign in with the same account on several phones, and they exchange changes and photos whenever they are online. If the same entry was changed on two phones, the later change wins. Settings stay on each phone.',
+          'Everything is saved on your phone first and works offline. Sign in with the same account on several phones, and they share entries, photos and Pro. A phone syncs when you open the app, after a change, when it is back online and on “Sync now”.\n\nIf the same entry was changed on two phones, the later change wins. Settings stay on each phone.',
       },
       backup: {
         question: 'How do I back up my data?',
         answer:
-          'In Settings, export a full backup and keep the file somewhere outside your phone. It holds all entries and photos. Importing it adds what is missing and keeps your newer changes. A backup does not contain Pro: restore the purchase instead.',
+          'In Settings, under “Backup and import”, export a full backup and keep the file somewhere outside your phone. It holds all entries and photos. Importing it adds what is missing, and the newer version of each entry wins. A backup does not contain Pro: restore the purchase instead.',
       },
       import: {
         question: 'Can I import my spreadsheet?',
         answer:
-          'Yes. Save it as CSV and import it in Settings. It needs a column each for date and destination; person and amount are optional. You see what will be added and which rows cannot be used before you confirm, and you can undo the import afterwards.',
+          'Yes. Save it as CSV and import it in Settings, under “Backup and import”. It needs a column each for date and destination; person and amount are optional. You see what will be added and which rows cannot be used before you confirm, and you can undo the import afterwards.',
       },
       pro: {
         question: 'What does Pro include?',
@@ -88,7 +88,7 @@ export const help = defineMessages({
       roi: {
         question: 'Was bedeutet die Rendite?',
         answer:
-          'Die Rendite (ROI) ist deine Ersparnis minus Ticketpreis, geteilt durch den Ticketpreis. Sie beginnt bei −100 %, liegt bei 0 %, sobald sich das Ticket rentiert hat, und bei +100 %, wenn du den doppelten Preis gespart hast. Ein Gratisticket hat keine Rendite.',
+          'Die Rendite (ROI) ist deine Ersparnis (der Eintritt, den du nicht zahlen musstest) minus Ticketpreis, geteilt durch den Ticketpreis. Sie beginnt bei −100 %, liegt bei 0 %, sobald sich das Ticket rentiert hat, und bei +100 %, wenn du den doppelten Preis gespart hast. Ein Gratisticket hat keine Rendite.',
       },
       fares: {
         question: 'Woher stammen die Tarife?',
@@ -103,7 +103,7 @@ export const help = defineMessages({
       family: {
         question: 'Wie erfasse ich meine Familie?',
         answer:
-          'Mit Pro hat jede Person ein Profil mit eigener Ticketart und eigenem Ticketpreis. Wähle, wer dabei war und welche Karte ihr gebraucht hättet, und alle bekommen ihren Tarif. Die Startseite vergleicht eure Ersparnis mit dem Preis aller Tickets und zeigt darunter jede Person.',
+          'Mit Pro hat jede Person ein Profil mit eigener Ticketart und eigenem Ticketpreis. Wähle den Tarif und wer dabei war, dann bekommen alle den Preis für ihre Ticketart. Die Startseite vergleicht eure Ersparnis mit dem Preis aller Tickets und zeigt darunter jede Person.',
       },
       discounts: {
         question: 'Zählen Partnerrabatte mit?',
@@ -118,27 +118,27 @@ export const help = defineMessages({
       projection: {
         question: 'Wie funktioniert die Prognose?',
         answer:
-          'Sie schreibt deine Gewohnheiten fort: die der Vorsaison, falls es eine gibt, sonst die von heuer, getrennt nach Winter und Sommer. Sie ist eine Schätzung, kennt weder Schneelage noch deine Pläne und erscheint erst nach einigen Besuchen.',
+          'Mit Pro schreibt die Statistik deine Gewohnheiten fort: die der Vorsaison, angepasst an dein heuriges Tempo, sonst die von heuer, getrennt nach Winter und Sommer. Dafür braucht sie drei Besuche pro Person und vier Winterwochen oder eine Vorsaison.\n\nDie Spanne rechnet ab heute mit einem Viertel mehr oder weniger als erwartet. Sie ist eine Schätzung und kennt weder die Schneelage noch deine Pläne.',
       },
       trips: {
         question: 'Wann gibt es Wetter und Erinnerungen?',
         answer:
-          'Ein geplanter Ausflug bekommt bis zu 7 Tage im Voraus eine Vorhersage, bei Bergbahnen für die Talstation. Offline siehst du die letzte Vorhersage bis zu 6 Stunden lang. Mit Pro und eingeschalteten Mitteilungen wirst du am Ausflugstag gegen 8 Uhr erinnert.',
+          'Ein geplanter Ausflug bekommt bis zu 7 Tage im Voraus eine Vorhersage, bei Bergbahnen für die Talstation. Offline siehst du die letzte Vorhersage bis zu 6 Stunden lang. Mit Pro und eingeschalteten Mitteilungen meldet sich ein Ausflug mit Erinnerung am selben Tag gegen 8 Uhr.',
       },
       sync: {
         question: 'Wie funktioniert die Synchronisierung?',
         answer:
-          'Alles wird zuerst auf deinem Handy gespeichert und funktioniert offline. Melde dich auf mehreren Handys mit demselben Konto an, dann tauschen sie Änderungen und Fotos aus, sobald sie online sind. Wurde derselbe Eintrag auf zwei Handys geändert, gilt die spätere Änderung. Einstellungen bleiben am jeweiligen Handy.',
+          'Alles wird zuerst auf deinem Handy gespeichert und funktioniert offline. Melde dich auf mehreren Handys mit demselben Konto an, dann teilen sie Einträge, Fotos und Pro. Ein Handy synchronisiert beim Öffnen der App, nach einer Änderung, wenn es wieder online ist, und mit „Jetzt synchronisieren“.\n\nWurde derselbe Eintrag auf zwei Handys geändert, gilt die spätere Änderung. Einstellungen bleiben am jeweiligen Handy.',
       },
       backup: {
         question: 'Wie sichere ich meine Daten?',
         answer:
-          'Exportiere in den Einstellungen eine vollständige Sicherung und bewahre die Datei außerhalb deines Handys auf. Sie enthält alle Einträge und Fotos. Beim Import kommt dazu, was fehlt; deine neueren Änderungen bleiben. Pro ist nicht Teil der Sicherung: Stell dafür den Kauf wieder her.',
+          'Exportiere in den Einstellungen unter „Sicherung und Import“ eine vollständige Sicherung und bewahre die Datei außerhalb deines Handys auf. Sie enthält alle Einträge und Fotos. Beim Import kommt dazu, was fehlt; von jedem Eintrag gilt die neuere Fassung. Pro ist nicht Teil der Sicherung: Stell dafür den Kauf wieder her.',
       },
       import: {
         question: 'Kann ich meine Tabelle importieren?',
         answer:
-          'Ja. Speichere sie als CSV und importiere sie in den Einstellungen. Sie braucht je eine Spalte für Datum und Ziel; Person und Betrag sind optional. Vor dem Bestätigen siehst du, was dazukommt und welche Zeilen unbrauchbar sind. Danach kannst du den Import rückgängig machen.',
+          'Ja. Speichere sie als CSV und importiere sie in den Einstellungen unter „Sicherung und Import“. Sie braucht je eine Spalte für Datum und Ziel; Person und Betrag sind optional. Vor dem Bestätigen siehst du, was dazukommt und welche Zeilen unbrauchbar sind. Danach kannst du den Import rückgängig machen.',
       },
       pro: {
         question: 'Was bietet Pro?',

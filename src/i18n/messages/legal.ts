@@ -16,27 +16,27 @@ export const legal = defineMessages({
       },
       account: {
         title: 'With an account',
-        text: 'An account is optional. If you create one, Google Firebase processes your e-mail address, password and IP address for sign-in. Your entries, photos and proof of purchase are stored on our Firebase server for sync. Deleting the account in Settings removes them.',
+        text: 'An account is optional. If you create one, Google Firebase processes your e-mail address, password and IP address for sign-in. Your profiles, entries with their names and notes, photos and proof of purchase are stored on our Firebase server for sync. A deleted entry leaves a marker without content, and its photo stays for at least 30 days. Deleting the account in Settings removes everything from the server.',
       },
       weather: {
         title: 'Weather',
-        text: 'The app sends our server a date and the coordinates of a trip’s destination, or of the region’s centre for suggestions. This also happens without an account, and the server sees your IP address. It asks Open-Meteo using rounded coordinates only.',
+        text: 'The app sends our server a date and the coordinates of a trip’s destination, or of the region’s centre for suggestions. This also happens without an account. The server sees your IP address and, if you are signed in, your account. It asks Open-Meteo using rounded coordinates only.',
       },
       location: {
         title: 'Location',
-        text: 'If you allow it, your position is used on the phone to sort destinations. It leaves the phone only if you save it as the position of your own destination.',
+        text: 'If you allow it, your position is used on the phone for distances, suggestions and the map. It is stored and synced only if you save it as the position of your own destination.',
       },
       map: {
         title: 'Map',
-        text: 'When you open the map, Mapbox receives your IP address, the area that you view and a random identifier that counts map users. Its telemetry is switched off. “Route” passes the destination’s coordinates to your maps app.',
+        text: 'When you open a map, Mapbox receives your IP address, the area that you view and a random identifier that counts map users. With location allowed, that area can be the one around you. Mapbox’s telemetry is switched off. “Route” passes the destination’s coordinates to your maps app, or to Google Maps if you have none.',
       },
       calendar: {
         title: 'Calendar and notifications',
-        text: 'The app adds and updates only the calendar events that you export. Notifications are scheduled on the phone, without a server.',
+        text: 'An exported trip puts its destination, position, date and note into your calendar, which your calendar provider may sync. The app reads the calendar only to update or remove these events. Notifications are scheduled on the phone, without a server.',
       },
       crash: {
         title: 'Error reports',
-        text: 'If the app fails, Sentry receives the kind of error, its position in the program, the app version and the operating system. Reports contain none of your entries and no identifier.',
+        text: 'If the app fails, Sentry receives the kind of error, its position in the program, the app version and the operating system. Reports contain none of your entries and nothing that identifies you or your phone. Sentry sees your IP address when a report is sent.',
       },
     },
     credits: {
@@ -73,27 +73,27 @@ export const legal = defineMessages({
       },
       account: {
         title: 'Mit Konto',
-        text: 'Ein Konto ist freiwillig. Legst du eines an, verarbeitet Google Firebase für die Anmeldung deine E-Mail-Adresse, dein Passwort und deine IP-Adresse. Einträge, Fotos und Kaufnachweis liegen zur Synchronisierung auf unserem Firebase-Server. Löschst du das Konto in den Einstellungen, werden sie entfernt.',
+        text: 'Ein Konto ist freiwillig. Legst du eines an, verarbeitet Google Firebase für die Anmeldung deine E-Mail-Adresse, dein Passwort und deine IP-Adresse. Profile, Einträge samt Namen und Notizen, Fotos und Kaufnachweis liegen zur Synchronisierung auf unserem Firebase-Server. Von einem gelöschten Eintrag bleibt ein Vermerk ohne Inhalt, sein Foto bleibt mindestens 30 Tage. Löschst du das Konto in den Einstellungen, wird alles vom Server entfernt.',
       },
       weather: {
         title: 'Wetter',
-        text: 'Die App schickt unserem Server ein Datum und die Koordinaten des Ausflugsziels, für Vorschläge jene der Regionsmitte. Das geschieht auch ohne Konto, und der Server sieht dabei deine IP-Adresse. Bei Open-Meteo fragt er nur mit gerundeten Koordinaten an.',
+        text: 'Die App schickt unserem Server ein Datum und die Koordinaten des Ausflugsziels, für Vorschläge jene der Regionsmitte. Das geschieht auch ohne Konto. Der Server sieht dabei deine IP-Adresse und, falls du angemeldet bist, dein Konto. Bei Open-Meteo fragt er nur mit gerundeten Koordinaten an.',
       },
       location: {
         title: 'Standort',
-        text: 'Wenn du es erlaubst, dient dein Standort am Handy zum Sortieren der Ziele. Er verlässt das Handy nur, wenn du ihn als Position eines eigenen Ziels speicherst.',
+        text: 'Wenn du es erlaubst, dient dein Standort am Handy für Entfernungen, Vorschläge und die Karte. Gespeichert und synchronisiert wird er nur, wenn du ihn als Position eines eigenen Ziels übernimmst.',
       },
       map: {
         title: 'Karte',
-        text: 'Öffnest du die Karte, erhält Mapbox deine IP-Adresse, den Kartenausschnitt und eine zufällige Kennung zum Zählen der Kartennutzung. Die Telemetrie ist ausgeschaltet. „Route“ übergibt die Koordinaten des Ziels an deine Karten-App.',
+        text: 'Öffnest du eine Karte, erhält Mapbox deine IP-Adresse, den Kartenausschnitt und eine zufällige Kennung zum Zählen der Kartennutzung. Hast du den Standort erlaubt, kann der Ausschnitt deine Umgebung zeigen. Die Telemetrie von Mapbox ist ausgeschaltet. „Route“ übergibt die Koordinaten des Ziels an deine Karten-App oder, falls du keine hast, an Google Maps.',
       },
       calendar: {
         title: 'Kalender und Mitteilungen',
-        text: 'Die App erstellt und ändert nur die Termine, die du exportierst. Mitteilungen werden am Handy geplant, ohne Server.',
+        text: 'Exportierst du einen Ausflug, kommen Ziel, Position, Datum und Notiz in deinen Kalender, den dein Kalenderanbieter synchronisieren kann. Die App liest den Kalender nur, um diese Termine zu ändern oder zu entfernen. Mitteilungen werden am Handy geplant, ohne Server.',
       },
       crash: {
         title: 'Fehlerberichte',
-        text: 'Bei einem Fehler erhält Sentry die Fehlerart, die Stelle im Programm, die App-Version und das Betriebssystem. Berichte enthalten weder deine Einträge noch eine Kennung.',
+        text: 'Bei einem Fehler erhält Sentry die Fehlerart, die Stelle im Programm, die App-Version und das Betriebssystem. Berichte enthalten weder deine Einträge noch eine Kennung von dir oder deinem Handy. Beim Senden sieht Sentry deine IP-Adresse.',
       },
     },
     credits: {
