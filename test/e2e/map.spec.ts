@@ -10,8 +10,6 @@ async function grantLocation(page: Page, latitude: number, longitude: number) {
   await page.context().grantPermissions(['geolocation']);
 }
 
-test.beforeEach(({ page }) => setOnlineState(page, true));
-
 test('acceptance check 10: with location denied, the region is centred and the list is alphabetical', async ({
   page,
 }) => {

@@ -79,6 +79,10 @@ test('the month view reflects an edit, a cancellation and a deletion, and marks 
   await page.getByTestId('trip-row').click();
   await page.getByTestId('trip-edit').click();
   await setTripDate(page, '2027-02-01');
+  // A back action in the picker returns to the form with its input.
+  await page.getByTestId('trip-destination').click();
+  await expect(page.getByTestId('destination-search')).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await saveTripForm(page);
   await page.getByRole('button', { name: 'Cancel trip' }).click();
   await page.getByTestId('header-back').click();

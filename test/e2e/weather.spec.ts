@@ -20,8 +20,6 @@ async function openTrip(page: Page, destination: string) {
   return page.getByTestId('trip-detail-screen').last();
 }
 
-test.beforeEach(({ page }) => setOnlineState(page, true));
-
 test('acceptance check 6: a trip in 3 days shows its forecast, and offline the cached values for 6 hours', async ({
   page,
 }) => {

@@ -38,6 +38,15 @@ function RecentDestinations({ onSelect }: DestinationPickerProps) {
           />
         ))}
       </HorizontalScroller>
+      <Text
+        variant="captionStrong"
+        color="textMuted"
+        role="heading"
+        aria-level={2}
+        style={styles.listTitle}
+      >
+        {t('destinations.listTitle')}
+      </Text>
     </Column>
   );
 }
@@ -67,5 +76,6 @@ export function DestinationPicker({ onSelect }: DestinationPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  recent: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.xs },
+  recent: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.xs },
+  listTitle: { marginTop: spacing.xs },
 });

@@ -56,6 +56,8 @@ export function FareSection({ destination, season, onChangeSeason }: FareSection
   const isEditable = season.status === 'active';
   const hasSeasonalFares = options.some((option) => option.period !== 'all_year');
   const periodOptions = listOptions(period);
+  const commonProduct = destination.category === 'lift' ? 'day_ticket' : 'single_entry';
+  const hasCommonProduct = periodOptions.some(({ product }) => product === commonProduct);
   return (
     <Section
       title={t('destinations.fare.title')}
@@ -118,7 +120,7 @@ export function FareSection({ destination, season, onChangeSeason }: FareSection
         <FareSheet
           scope={{ seasonId: season.id, destinationId: destination.id }}
           option={editor.option}
-          initialProduct={destination.category === 'lift' ? 'day_ticket' : 'single_entry'}
+          initialProduct={hasCommonProduct ? 'custom' : commonProduct}
           initialPeriod={hasSeasonalFares ? period : 'all_year'}
           onSaved={(savedPeriod) => savedPeriod !== 'all_year' && setPeriod(savedPeriod)}
           onClose={() => setEditor(undefined)}

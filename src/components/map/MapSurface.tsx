@@ -83,6 +83,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     top: 0,
     left: 0,
+    // Stays clear of the buttons when large text wraps.
+    maxWidth: '80%',
     paddingHorizontal: spacing.sm,
     borderBottomRightRadius: radii.small,
     backgroundColor: colors.surface,

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -54,8 +55,10 @@ export function TripForm({ title, tripId, initialValues, onSaved }: TripFormProp
   const [date, profileIds] = [dateField.value, profilesField.value];
   const destination = useDestinationLookup()(destinationField.value);
   const hasDestination = destinationField.value !== '';
-  const [isPickerOpen, setIsPickerOpen] = useState(!hasDestination);
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const [isChangingDestination, setIsChangingDestination] = useState(false);
+  // The system's back action returns from the picker to the form, as the header's button does.
+  usePreventRemove(isChangingDestination, () => setIsChangingDestination(false));
+  const disableGuard = useDiscardGuard(formState.isDirty && !isChangingDestination);
   const [submitForm, isSaving] = useAsyncAction(() =>
     handleSubmit(async (values) => {
       await dispatch(saveTrip(tripId, values));
@@ -68,7 +71,7 @@ export function TripForm({ title, tripId, initialValues, onSaved }: TripFormProp
     // The first choice is not yet input that the discard guard needs to protect.
     if (hasDestination) destinationField.onChange(destinationId);
     else resetField('destinationId', { defaultValue: destinationId });
-    setIsPickerOpen(false);
+    setIsChangingDestination(false);
   }
 
   function toggleProfile(profileId: string): void {
@@ -76,13 +79,9 @@ export function TripForm({ title, tripId, initialValues, onSaved }: TripFormProp
     profilesField.onChange(profileIds.includes(profileId) ? otherIds : [...otherIds, profileId]);
   }
 
-  if (isPickerOpen) {
+  if (!hasDestination || isChangingDestination) {
     return (
-      <Screen
-        title={t('trips.chooseDestination')}
-        isScrollable={false}
-        onBack={hasDestination ? () => setIsPickerOpen(false) : undefined}
-      >
+      <Screen title={t('trips.chooseDestination')} isScrollable={false}>
         <DestinationPicker onSelect={selectDestination} />
       </Screen>
     );
@@ -100,16 +99,17 @@ export function TripForm({ title, tripId, initialValues, onSaved }: TripFormProp
       }
       testID="trip-form"
     >
-      <ListGroup>
-        <ListRow
-          title={destination.name}
-          subtitle={destination.town}
-          leading={<CategoryTile category={destination.category} />}
-          valueText={t('trips.changeDestination')}
-          onPress={() => setIsPickerOpen(true)}
-          testID="trip-destination"
-        />
-      </ListGroup>
+      <Field label={t('destinations.title')}>
+        <ListGroup>
+          <ListRow
+            title={destination.name}
+            subtitle={destination.town}
+            leading={<CategoryTile category={destination.category} />}
+            onPress={() => setIsChangingDestination(true)}
+            testID="trip-destination"
+          />
+        </ListGroup>
+      </Field>
       <TripDateField value={date} onChange={dateField.onChange} />
       {date >= today && (
         <>

@@ -47,7 +47,7 @@ export const map = defineMessages({
     },
     position: {
       label: 'Position (optional)',
-      hint: 'Ohne Position gibt es keinen Pin, keine Route und keine Wettervorhersage.',
+      hint: 'Ohne Position gibt es keinen Pin, keine Route und keine Wetterprognose.',
       choose: 'Auf Karte wählen',
       useCurrent: 'Mein Standort',
       remove: 'Position entfernen',

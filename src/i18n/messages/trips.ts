@@ -3,14 +3,12 @@ import { defineMessages } from '../defineMessages';
 export const trips = defineMessages({
   en: {
     plan: 'Plan a trip',
-    planShort: 'Plan',
     trip: 'Trip',
     next: 'Next trip',
     inDays: 'In {{dayCount}} days',
     daysAgo: '{{dayCount}} days ago',
     editTitle: 'Edit trip',
     chooseDestination: 'Where to?',
-    changeDestination: 'Change',
     attendees: 'Who is coming?',
     note: 'Note',
     notePlaceholder: 'Meeting point, bus times, what to pack',
@@ -26,7 +24,7 @@ export const trips = defineMessages({
     cancel: 'Cancel trip',
     reopen: 'Plan again',
     view: { label: 'View', upcoming: 'Upcoming', past: 'Past', month: 'Month' },
-    state: { planned: 'Planned', done: 'Done', cancelled: 'Cancelled', overdue: 'Still open' },
+    state: { done: 'Done', cancelled: 'Cancelled', overdue: 'Still open' },
     statusChanged: { planned: 'Trip is back on', done: 'Trip done', cancelled: 'Trip cancelled' },
     empty: {
       upcoming: {
@@ -95,14 +93,12 @@ export const trips = defineMessages({
   },
   de: {
     plan: 'Ausflug planen',
-    planShort: 'Planen',
     trip: 'Ausflug',
     next: 'Nächster Ausflug',
     inDays: 'In {{dayCount}} Tagen',
     daysAgo: 'Vor {{dayCount}} Tagen',
     editTitle: 'Ausflug bearbeiten',
     chooseDestination: 'Wohin geht’s?',
-    changeDestination: 'Ändern',
     attendees: 'Wer kommt mit?',
     note: 'Notiz',
     notePlaceholder: 'Treffpunkt, Abfahrt, Packliste',
@@ -118,7 +114,7 @@ export const trips = defineMessages({
     cancel: 'Ausflug absagen',
     reopen: 'Wieder einplanen',
     view: { label: 'Ansicht', upcoming: 'Geplant', past: 'Vergangen', month: 'Monat' },
-    state: { planned: 'Geplant', done: 'Erledigt', cancelled: 'Abgesagt', overdue: 'Noch offen' },
+    state: { done: 'Erledigt', cancelled: 'Abgesagt', overdue: 'Noch offen' },
     statusChanged: {
       planned: 'Ausflug wieder eingeplant',
       done: 'Ausflug erledigt',

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TripList } from '../../components/trips/TripList';
 import { TripMonthView } from '../../components/trips/TripMonthView';
-import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { sizes, spacing } from '../../config/tokens';
+import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -23,6 +23,7 @@ type TripView = (typeof VIEWS)[number];
 export function TripListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const { isLocked, runWithPro } = useProGate();
   const plannedTrips = useAppSelector(selectPlannedTrips);
   const [shareTrips] = useAsyncAction(useIcsSharing());
@@ -44,10 +45,12 @@ export function TripListScreen() {
               testID="trip-share-all-ics"
             />
           )}
-          <Button
-            label={t('trips.planShort')}
+          <IconButton
+            label={t('trips.plan')}
             icon="add"
-            isCompact
+            variant="plain"
+            color="onAccent"
+            style={styles.addButton}
             onPress={() => navigation.navigate('TripCreate')}
             testID="trip-add"
           />
@@ -73,6 +76,7 @@ export function TripListScreen() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
+  addButton: { backgroundColor: colors.accent },
   segments: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
-});
+}));
