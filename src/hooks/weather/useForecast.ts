@@ -18,7 +18,7 @@ import { useClockValue } from '../useClockValue';
 import { useForegroundEffect } from '../useForegroundEffect';
 import { useServices } from '../useServices';
 
-export interface ForecastResult {
+interface ForecastResult {
   /** `unconfigured` is a build without a server; `unreachable` is an offline or failed request. */
   status: 'available' | 'loading' | 'noCoordinates' | 'unconfigured' | 'outOfRange' | 'unreachable';
   /** Defined exactly when `status` is `available`. */
