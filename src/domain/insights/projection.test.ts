@@ -130,9 +130,30 @@ describe('projectSavings with a previous season', () => {
     expect(calculateExpectedCents(skier, '2027-01-31', previousVisits)).toBe(46_435 + 2_400);
   });
 
+  it('uses the period rates when this season far exceeds the whole previous one', () => {
+    const previousVisits = moveToPreviousSeason(swimmer.slice(0, 3));
+    expect(createProjection(skier, '2027-01-31', previousVisits)?.basis).toBe('periods');
+    expect(calculateExpectedCents(skier, '2027-01-31', previousVisits)).toBe(46_435);
+  });
+
+  it('measures the pace from the month of the first recorded visit', () => {
+    // €240 in both Januaries is a pace of 1; December was not recorded in the previous season.
+    const previousVisits = moveToPreviousSeason(skier.slice(4));
+    expect(calculateExpectedCents(skier, '2027-01-31', previousVisits)).toBe(48_000);
+  });
+
+  it('returns undefined when neither season indicates the winter', () => {
+    const previousVisits = moveToPreviousSeason(createMonthlyVisits('freibad-tivoli', 600, [8]));
+    expect(createProjection(skier, '2026-12-15', previousVisits)).toBeUndefined();
+  });
+
+  it('repeats the winter of a skier who has no visit yet in October', () => {
+    expect(calculateExpectedCents([], '2026-10-15', moveToPreviousSeason(skier))).toBe(96_000);
+  });
+
   it('sums profiles that use different methods', () => {
-    const previousVisits = ['01', '02', '03'].map((day) =>
-      createSingleVisit(`2026-07-${day}`, 'freibad-tivoli', 270, clara),
+    const previousVisits = ['01-10', '07-01', '07-02', '07-03'].map((monthDay) =>
+      createSingleVisit(`2026-${monthDay}`, 'hallenbad-hoettinger-au', 270, clara),
     );
     expect(calculateExpectedCents(skier, '2027-01-31', previousVisits)).toBe(46_435 + 810);
   });

@@ -7,6 +7,8 @@ import {
 } from './savingRates';
 
 const ROUNDING_STEP_CENTS = 1_000;
+/** Months without an estimate that may count as 0: October and November precede most skiers' first visit. */
+const MAX_UNKNOWN_MONTH_COUNT = 2;
 /** Factors applied to the savings still to come. They are a convention, not a confidence interval. */
 const SCENARIO_FACTORS = { low: 0.75, expected: 1, high: 1.25 };
 export type ProjectionScenario = keyof typeof SCENARIO_FACTORS;
@@ -26,7 +28,8 @@ function estimateProfileAmounts(input: ProjectionInput, ranges: MonthRange[], pr
     (range, index) => previousAmounts[index] ?? estimateFromPeriods?.(range),
   );
   const usesPreviousSeason = previousAmounts.some((amountCents) => amountCents !== undefined);
-  return usesPreviousSeason || !amountsCents.includes(undefined)
+  const unknownMonthCount = amountsCents.filter((amountCents) => amountCents === undefined).length;
+  return unknownMonthCount <= (usesPreviousSeason ? MAX_UNKNOWN_MONTH_COUNT : 0)
     ? [{ usesPreviousSeason, amountsCents }]
     : [];
 }

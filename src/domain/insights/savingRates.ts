@@ -1,6 +1,6 @@
 import { getPeriod, type Destination } from '../destinations';
 import type { Category } from '../enums';
-import { addCalendarDays, getIsoMonth } from '../isoDate';
+import { addCalendarDays, getIsoMonth, type IsoDate } from '../isoDate';
 import { getTotals } from '../ledger';
 import { splitIntoMonths, type MonthRange } from '../statistics/monthRanges';
 import { sumTotals, sumTotalsUntil } from '../statistics/sumTotals';
@@ -62,25 +62,34 @@ export function createPeriodEstimator(
   };
 }
 
-/** Repeats the same dates of the previous season, scaled by this season's total against it so far. */
+/**
+ * Repeats the same dates of the previous season, scaled by this season's total against it so far.
+ * Undefined when the previous season is too sparse to describe this one.
+ */
 export function createPreviousSeasonEstimator(
   { ledger, previousLedger, today }: SeasonHistory,
   profileId: string,
 ): AmountEstimator | undefined {
+  // The user may not have recorded visits before this month.
   const firstMonth = previousLedger?.months.find((month) => month.byProfileId.has(profileId));
-  if (!previousLedger || !firstMonth || !isSufficientSample(getTotals(previousLedger, profileId)))
-    return undefined;
+  const previousTotals = getTotals(previousLedger, profileId);
+  if (!previousLedger || !firstMonth || !isSufficientSample(previousTotals)) return undefined;
+
+  const isComparable = (date: IsoDate) => getIsoMonth(subtractYear(date)) >= firstMonth.month;
+  const current = sumTotals(
+    ledger.days.filter(({ date }) => isComparable(date)),
+    profileId,
+  );
+  if (current.savedAmountCents > MAX_PACE_RATIO * previousTotals.savedAmountCents) return undefined;
 
   const previous = sumTotalsUntil(previousLedger, subtractYear(today), profileId);
   const paceRatio = isSufficientSample(previous)
-    ? getTotals(ledger, profileId).savedAmountCents / previous.savedAmountCents
+    ? current.savedAmountCents / previous.savedAmountCents
     : 1;
   const scaleFactor = Math.min(MAX_PACE_RATIO, Math.max(MIN_PACE_RATIO, paceRatio));
 
   return ({ startDate, endDate }) => {
-    const month = getIsoMonth(subtractYear(startDate));
-    // The user may not have recorded visits before this month.
-    if (month < firstMonth.month) return undefined;
+    if (!isComparable(startDate)) return undefined;
     const firstDate = subtractYear(startDate);
     const followingDate = subtractYear(addCalendarDays(endDate, 1));
     const days = previousLedger.days.filter(

@@ -1,6 +1,4 @@
-import { subYears } from 'date-fns/subYears';
-
-import { formatIsoDate, parseIsoDate, type IsoDate } from '../isoDate';
+import { getYear, type IsoDate } from '../isoDate';
 import { getTotals, type Ledger, type Totals } from '../ledger';
 import type { Season } from '../records';
 import { areRangesOverlapping, type DateRange } from '../seasons';
@@ -17,7 +15,7 @@ export interface SeasonComparison {
 
 /** 29 February maps to 28 February. */
 export function subtractYear(date: IsoDate): IsoDate {
-  return formatIsoDate(subYears(parseIsoDate(date), 1));
+  return `${getYear(date) - 1}${date.slice(4).replace('-02-29', '-02-28')}`;
 }
 
 /** Returns the season that covers the dates of `season` one year earlier. `seasons` is chronological. */
