@@ -1,3 +1,5 @@
+import { LOOPBACK_HOST } from '../../dev/emulators/emulatorConfig';
+import { catalog } from '../../src/data/catalog';
 import { expect, openApp, test } from './support/fixtures';
 
 test('the projection and the season comparison explain themselves on tap', async ({ page }) => {
@@ -33,6 +35,35 @@ test('a weekend suggestion becomes a trip on Saturday without a forecast', async
   );
   await cards.first().getByRole('button', { name: 'Plan trip' }).click();
   await expect(page).toHaveURL(/trips\/new\?destinationId=nordkette&date=2027-01-09/);
+});
+
+test('suggestions follow the forecast for the region’s centre and never send the position', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 47.3071, longitude: 11.0722 });
+  const requests: unknown[] = [];
+  await page.route('**/forecast', (route) => {
+    const { data } = route.request().postDataJSON() as { data: { date: string } };
+    requests.push(data);
+    const result =
+      data.date === '2027-01-07'
+        ? { maxTemp: 5, precipProb: 90, weatherCode: 63 }
+        : { maxTemp: 2, precipProb: 0, weatherCode: 0 };
+    return route.fulfill({ json: { result } });
+  });
+  await openApp(page, '/', { scenario: 'demo', emulatorHost: LOOPBACK_HOST });
+  const cards = page.getByTestId('suggestion-card');
+  await expect(cards.filter({ hasText: 'Indoors on a wet day' })).toHaveCount(3);
+  await expect(page.getByTestId('suggestions')).toContainText(/\d\skm.*Open-Meteo/);
+
+  await page.getByRole('radio', { name: 'Weekend' }).click();
+  await expect.poll(() => requests).toContainEqual({ ...catalog.regionCenter, date: '2027-01-09' });
+  await expect(page.getByTestId('suggestions')).toContainText('Open-Meteo');
+  await expect(cards.filter({ hasNotText: 'Indoors' })).toHaveCount(3);
+  expect(requests).toContainEqual({ ...catalog.regionCenter, date: '2027-01-07' });
+  expect(JSON.stringify(requests)).not.toMatch(/47\.3|11\.07/);
 });
 
 test('the hint before the end of winter leads to the unused entries and can be dismissed', async ({
@@ -92,4 +123,18 @@ test('without visits each insight shows its empty state', async ({ page }) => {
   await page.getByTestId('header-back').click();
   await page.getByRole('radio', { name: 'Weekend' }).click();
   await expect(page.getByTestId('suggestions')).toContainText('No destination fits this day.');
+});
+
+test('the renewal check shows no result while every pass price is 0', async ({ page }) => {
+  await openApp(page, '/renewal', { scenario: 'family', visitCount: 1 });
+  const rows = page.getByTestId('renewal-profile');
+  await expect(rows).toHaveCount(4);
+  for (const row of await rows.all()) {
+    await row.getByRole('button').click();
+    await page.getByTestId('pass-price').fill('0');
+    await page.getByTestId('renewal-pass-save').click();
+    await expect(row).toContainText(/pass\s€0/);
+  }
+  await expect(page.getByText('Enter the pass price to see the result')).toBeVisible();
+  await expect(page.getByTestId('renewal-screen')).not.toContainText('Pays off');
 });

@@ -34,6 +34,25 @@ test('Pro statistics follow the selected profile and season', async ({ page }) =
     /by 30 Sept? 2026/,
   );
   await expect(page.getByTestId('statistics-legend').first()).not.toContainText('Projection');
+  await expect(page.getByTestId('renewal-open')).toBeVisible();
+  await expect(page.getByTestId('statistics-unused-entries')).toHaveCount(0);
+});
+
+test('an unfocused Statistics tab renders a saved visit only when it is focused again', async ({
+  page,
+}) => {
+  await openApp(page, '/statistics', { scenario: 'demo' });
+  const chart = page.getByTestId('statistics-cumulative-chart');
+  await expect(chart).toBeVisible();
+  await page.getByTestId('tab-Home').click();
+  await page.getByTestId('home-repeat-visit').first().click();
+  await expect(page.getByTestId('home-projection')).toHaveText('About 2 more outings like yours');
+  await expect(page.getByTestId('statistics-saved-total')).toHaveText('€1,441');
+
+  await page.getByTestId('tab-Statistics').click();
+  // €1,441 + 2 × €67 + 2 × €40
+  await expect(page.getByTestId('statistics-saved-total')).toHaveText('€1,655');
+  await expect(chart).toHaveAccessibleName(/€1,655 saved/);
 });
 
 test('one visit draws both charts and yields no projection or comparison', async ({ page }) => {

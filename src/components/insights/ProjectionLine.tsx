@@ -61,6 +61,7 @@ const LineContent = memo(function LineContent({
         variant="captionStrong"
         color="primaryText"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
         style={styles.text}
         testID="home-projection"

@@ -9,12 +9,11 @@ import type { Season } from '../../domain/records';
 import { getPassYearRange } from '../../domain/seasons';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { setRenewalPass } from '../../store/insights/insightState';
+import { FormSheet } from '../forms/FormSheet';
 import { PassFields } from '../profiles/PassFields';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
 
 const formSchema = profileFormSchema.pick({ passes: true });
 
@@ -30,7 +29,6 @@ export function RenewalPassSheet({ season, renewal, onClose }: RenewalPassSheetP
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatAmountInput } = useFormatters();
-  const confirmDiscard = useDiscardConfirmation();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -44,20 +42,17 @@ export function RenewalPassSheet({ season, renewal, onClose }: RenewalPassSheetP
       ],
     },
   });
-  const { isDirty } = form.formState;
   const [savePass, isSaving] = useAsyncAction(
     form.handleSubmit(async ({ passes: [pass] }) => {
       if (pass?.terms) await dispatch(setRenewalPass(season.id, profile.id, pass.terms));
       onClose();
     }),
   );
-  const [requestClose] = useAsyncAction(async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  });
   return (
-    <Sheet
+    <FormSheet
       title={t('insights.renewal.edit', { name: profile.name })}
-      onClose={requestClose}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
       footer={
         <Button
           label={t('common.save')}
@@ -70,6 +65,6 @@ export function RenewalPassSheet({ season, renewal, onClose }: RenewalPassSheetP
       <FormProvider {...form}>
         <PassFields index={0} seasonRange={getPassYearRange(addCalendarDays(season.endDate, 1))} />
       </FormProvider>
-    </Sheet>
+    </FormSheet>
   );
 }

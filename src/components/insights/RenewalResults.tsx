@@ -21,13 +21,18 @@ export function RenewalResults({ season }: { season: Season }) {
   const [editedProfileId, setEditedProfileId] = useState<string>();
   const editedRenewal = profiles.find(({ profile }) => profile.id === editedProfileId);
   const isHousehold = profiles.length > 1;
+  const hasPrice = household.priceCents > 0;
   return (
     <Card>
       <Column gap="none">
         <Text variant="captionStrong" color="textMuted">
           {t('insights.renewal.nextPass', { count: profiles.length })}
         </Text>
-        <RenewalVerdict result={household} variant="figure" testID="renewal-household" />
+        {hasPrice ? (
+          <RenewalVerdict result={household} variant="figure" testID="renewal-household" />
+        ) : (
+          <Text variant="subheading">{t('insights.renewal.priceMissing')}</Text>
+        )}
       </Column>
       <Row wrap gap="xs" align="stretch">
         <FigureTile
@@ -46,7 +51,7 @@ export function RenewalResults({ season }: { season: Season }) {
           <ProfileAvatar profile={renewal.profile} />
           <Column fill gap="none">
             <Text variant="bodyStrong">{`${renewal.profile.name} · ${t(`common.ticketType.${renewal.ticketType}`)}`}</Text>
-            {isHousehold && <RenewalVerdict result={renewal} variant="captionStrong" />}
+            {isHousehold && hasPrice && <RenewalVerdict result={renewal} variant="captionStrong" />}
             <Text variant="footnote" color="textMuted">
               {t(
                 renewal.isRepriced ? 'insights.renewal.repricedDetail' : 'insights.renewal.detail',

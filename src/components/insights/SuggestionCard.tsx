@@ -103,6 +103,12 @@ export function SuggestionCard({
 const styles = StyleSheet.create({
   // The scroller would clip a shadow.
   card: { width: 256, gap: 0, boxShadow: 'none' },
-  header: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.sm },
+  header: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   saving: { justifyContent: 'center' },
 });

@@ -21,8 +21,9 @@ import { selectSelectableProfiles } from '../../store/selectors/profileSelectors
 import { selectSeasonByDate } from '../../store/selectors/seasonSelectors';
 import { Banner } from '../ui/Banner';
 import { HorizontalScroller } from '../ui/Chip';
-import { Section } from '../ui/Section';
+import { Column, Row } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
 import { WeatherCredit } from '../weather/WeatherCredit';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -85,9 +86,11 @@ export function SuggestionSection() {
   const season = useAppSelector((state) => selectSeasonByDate(state, today));
   if (season?.status !== 'active') return null;
   return (
-    <Section
-      title={t('insights.suggestions.title')}
-      action={
+    <Column testID="suggestions">
+      <Row wrap justify="space-between">
+        <Text variant="subheading" role="heading" aria-level={2}>
+          {t('insights.suggestions.title')}
+        </Text>
         <View style={styles.dayControl}>
           <SegmentedControl
             label={t('common.date')}
@@ -99,11 +102,9 @@ export function SuggestionSection() {
             onChange={setDay}
           />
         </View>
-      }
-      testID="suggestions"
-    >
+      </Row>
       <SeasonSuggestions season={season} date={day === 'today' ? today : getWeekendDate(today)} />
-    </Section>
+    </Column>
   );
 }
 

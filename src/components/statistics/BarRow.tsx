@@ -32,7 +32,7 @@ export function BarRow({
     <Row accessible testID={testID}>
       {leading}
       <Column fill gap="xxs">
-        <Row gap="xs" align="flex-start">
+        <Row wrap gap="xxs" justify="space-between">
           <Text variant="captionStrong" style={styles.label}>
             {label}
           </Text>
@@ -52,7 +52,7 @@ export function BarRow({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
   track: { borderRadius: radii.pill, backgroundColor: colors.field },
   bar: { height: 8, borderRadius: radii.pill },
 }));

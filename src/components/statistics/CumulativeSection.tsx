@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { listPassHolders } from '../../domain/insights/partyContext';
+import { projectSavings } from '../../domain/insights/projection';
 import { compareWithPreviousSeason } from '../../domain/insights/seasonComparison';
-import { useProjection } from '../../hooks/insights/useProjection';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { selectPriorYearLedger } from '../../store/insights/insightSelectors';
 import { selectToday } from '../../store/runtimeSlice';
+import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { HelpButton } from '../help/HelpButton';
 import { ComparisonFigure } from '../insights/ComparisonFigure';
 import { ProjectionFigures } from '../insights/ProjectionFigures';
@@ -20,28 +23,32 @@ export function CumulativeSection(scope: ChartScope) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const previousLedger = useAppSelector((state) => selectPriorYearLedger(state, season));
-  const history = { season, ledger, previousLedger, today };
-  const projection = useProjection(history, seasonPasses, profileId);
+  const getDestination = useDestinationLookup();
+  const holderIds = listPassHolders(useAppSelector(selectProfiles), seasonPasses)
+    .map(({ id }) => id)
+    .filter((id) => profileId === undefined || id === profileId);
+  const canSaveMore = season.status === 'active' && today < season.endDate && holderIds.length > 0;
+  const history = { season, ledger, previousLedger, today, getDestination };
+  const projection = canSaveMore ? projectSavings(history, holderIds) : undefined;
   const comparison = compareWithPreviousSeason(history, profileId);
-  const isRunning = season.status === 'active' && today < season.endDate;
   return (
     <Section
       title={t('statistics.cumulative')}
-      action={isRunning && <HelpButton topic="projection" />}
+      action={canSaveMore && <HelpButton topic="projection" />}
     >
       <Card>
         {savings.savedAmountCents > 0 ? (
           <CumulativeChart
             {...scope}
             today={today}
-            projection={isRunning ? projection : undefined}
+            projection={projection}
             previousLedger={comparison && previousLedger}
           />
         ) : (
           <Text color="textMuted">{t('statistics.nothingSaved')}</Text>
         )}
         <Column gap="xs">
-          {isRunning && <ProjectionFigures projection={projection} savings={savings} />}
+          {canSaveMore && <ProjectionFigures projection={projection} savings={savings} />}
           <ComparisonFigure comparison={comparison} />
         </Column>
       </Card>

@@ -3,41 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../../config/tokens';
-import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
-import { useProGate } from '../../hooks/useProGate';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectProUnlocked } from '../../store/pro/proState';
 import { CoverageSection } from '../insights/CoverageSection';
 import { InsightLinks } from '../insights/InsightLinks';
 import { ProPromotionCard } from '../pro/ProPromotionCard';
 import { Column } from '../ui/Layout';
 import { CumulativeSection } from './CumulativeSection';
+import { DeferredContent } from './DeferredContent';
 import { MonthlySection } from './MonthlySection';
 import { RoiComparisonSection } from './RoiComparisonSection';
-import type { ChartScope, StatisticsScope } from './statisticsScope';
+import type { StatisticsScope } from './statisticsScope';
 import { TopDestinationSection } from './TopDestinationSection';
 
-function SectionList(scope: ChartScope) {
-  const { t } = useTranslation();
-  const { isLocked } = useProGate();
-  return (
-    <>
-      <ProPromotionCard title={t('statistics.proTitle')} message={t('statistics.proMessage')} />
-      {!isLocked && scope.savings.visitCount > 0 && (
-        <>
-          <CumulativeSection {...scope} />
-          <MonthlySection {...scope} />
-          <TopDestinationSection {...scope} />
-          {scope.profileId === undefined && <RoiComparisonSection {...scope} />}
-        </>
-      )}
-      <InsightLinks {...scope} />
-      <CoverageSection {...scope} />
-    </>
-  );
-}
-
-/** Filled after the first frame, so that evaluating the chart library does not delay the figures. */
+/** Mounted in stages from the top, so that no commit contains more than one chart. */
 export const DetailSections = memo(function DetailSections(scope: StatisticsScope) {
-  const isFirstFramePainted = useIsFirstFramePainted();
+  const { t } = useTranslation();
+  const hasCharts = useAppSelector(selectProUnlocked) && scope.savings.visitCount > 0;
   const [cardWidth, setCardWidth] = useState(useWindowDimensions().width - 2 * sizes.screenMargin);
   return (
     <Column
@@ -45,7 +27,19 @@ export const DetailSections = memo(function DetailSections(scope: StatisticsScop
       // A hidden screen reports a width of 0.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCardWidth(layout.width)}
     >
-      {isFirstFramePainted && <SectionList {...scope} cardWidth={cardWidth} />}
+      <ProPromotionCard title={t('statistics.proTitle')} message={t('statistics.proMessage')} />
+      <DeferredContent>
+        {hasCharts && <CumulativeSection {...scope} cardWidth={cardWidth} />}
+        <DeferredContent>
+          {hasCharts && <MonthlySection {...scope} cardWidth={cardWidth} />}
+          <DeferredContent>
+            {hasCharts && <TopDestinationSection {...scope} />}
+            {hasCharts && scope.profileId === undefined && <RoiComparisonSection {...scope} />}
+            <InsightLinks {...scope} />
+            <CoverageSection {...scope} />
+          </DeferredContent>
+        </DeferredContent>
+      </DeferredContent>
     </Column>
   );
 });

@@ -1,63 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { calculateSavings } from '../../domain/savings';
-import { useDeferredLedger } from '../../hooks/statistics/useDeferredLedger';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { selectLedger, selectSavings } from '../../store/selectors/ledgerSelectors';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
-import { EmptyState } from '../ui/EmptyState';
 import { CategorySection } from './CategorySection';
+import { DeferredContent } from './DeferredContent';
 import { DetailSections } from './DetailSections';
+import { NoVisitsState } from './NoVisitsState';
 import type { StatisticsScope } from './statisticsScope';
 import { SummaryCard } from './SummaryCard';
 
 const BasicSections = memo(function BasicSections(scope: StatisticsScope) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const addVisitAction = {
-    label: t('home.addVisit'),
-    onPress: () => navigation.navigate('VisitCreate'),
-  };
   return (
     <>
       <SummaryCard {...scope} />
-      {scope.savings.visitCount > 0 ? (
-        <CategorySection {...scope} />
-      ) : (
-        <EmptyState
-          icon="stats-chart"
-          title={t('statistics.emptyTitle')}
-          message={t('statistics.emptyMessage')}
-          action={scope.season.status === 'active' ? addVisitAction : undefined}
-        />
-      )}
+      <DeferredContent>
+        {scope.savings.visitCount > 0 ? (
+          <CategorySection {...scope} />
+        ) : (
+          <NoVisitsState season={scope.season} />
+        )}
+      </DeferredContent>
     </>
   );
 });
 
-/** After a change of season or profile, the figures update at once and the charts in the background. */
+/**
+ * Ignores store changes while the screen is unfocused. While it is focused, the figures update at
+ * once and the charts in the background.
+ */
 export function SeasonStatistics({
   season,
   profileId,
 }: Pick<StatisticsScope, 'season' | 'profileId'>) {
-  const ledger = useDeferredLedger(season.id);
-  const seasonPasses = useAppSelector((state) => selectSeasonPasses(state, season.id));
-  const scope = useMemo(
-    () => ({
+  const isFocused = useIsFocused();
+  const scope = useAppSelector(
+    (state): StatisticsScope => ({
       season,
       profileId,
-      ledger,
-      seasonPasses,
-      savings: calculateSavings(ledger, seasonPasses, profileId),
+      ledger: selectLedger(state, season.id),
+      seasonPasses: selectSeasonPasses(state, season.id),
+      savings: selectSavings(state, season.id, profileId),
     }),
-    [season, profileId, ledger, seasonPasses],
+    (previous, next) => !isFocused || shallowEqual(previous, next),
   );
   const deferredScope = useDeferredValue(scope);
   return (
     <>
       <BasicSections {...scope} />
-      <DetailSections {...deferredScope} />
+      <DeferredContent>
+        <DetailSections {...deferredScope} />
+      </DeferredContent>
     </>
   );
 }

@@ -39,7 +39,7 @@ describe('buildCumulativeSeries', () => {
     expect(points.map((point) => point.savedAmountCents)).toEqual([0, 900]);
   });
 
-  it('ends at the total within 50 points for any history', () => {
+  it('ends at the total within 26 points for any history', () => {
     fc.assert(
       fc.property(createVisitsArbitrary(), createDateArbitrary(), (visits, today) => {
         const points = buildCumulativeSeries(createLedger(visits), season2026, [today]);
@@ -47,7 +47,7 @@ describe('buildCumulativeSeries', () => {
           (sum, visit) => sum + visit.attendees[0].savedAmountCents,
           0,
         );
-        expect(points.length).toBeLessThanOrEqual(50);
+        expect(points.length).toBeLessThanOrEqual(26);
         expect(points.at(-1)).toEqual({ date: '2027-09-30', positionRatio: 1, savedAmountCents });
       }),
     );

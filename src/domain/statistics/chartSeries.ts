@@ -5,7 +5,8 @@ import { splitIntoMonths } from './monthRanges';
 import type { MonthTotals } from './rankings';
 import { sumTotalsUntil } from './sumTotals';
 
-const SAMPLE_INTERVAL_COUNT = 48;
+/** gifted-charts mounts three views per point. */
+const SAMPLE_INTERVAL_COUNT = 24;
 const MAX_MONTH_COUNT = 18;
 const MAX_AXIS_STEP_COUNT = 5;
 

@@ -22,7 +22,7 @@ export const insights = defineMessages({
       atEarliest: '{{date}} at best, maybe not at all',
       notThisSeason: 'Not at this pace',
       unavailable:
-        'Too few visits for a projection: it needs three per person and four weeks of winter, or a previous season.',
+        'Too few visits for a projection: it needs three per person and four weeks of winter, or a comparable previous season.',
       basis: {
         previousSeason:
           'The rest of last season, adjusted to your pace this season, give or take a quarter.',
@@ -94,6 +94,7 @@ export const insights = defineMessages({
         loss: 'Single tickets would be {{amount}} cheaper',
         equal: 'Costs the same as single tickets',
       },
+      priceMissing: 'Enter the pass price to see the result',
       value: 'As single tickets',
       valueExplanation:
         'What the visits of {{season}} would cost without a pass, leaving out the destinations you switched off.',
@@ -102,7 +103,7 @@ export const insights = defineMessages({
         'The price you enter here, otherwise the one saved for next season, otherwise this season’s.',
       detail: 'Visits {{value}} · pass\u00a0{{price}}',
       repricedDetail: 'Visits {{value}} at the new fares · pass\u00a0{{price}}',
-      edit: 'Next pass of {{name}}',
+      edit: 'Next pass for {{name}}',
       familyNote: 'A child’s family price requires a parent’s pass, so decide by the joint result.',
       destinations: 'Destinations that count',
       destinationsHint: 'Switch off the destinations you would not have paid for',
@@ -122,8 +123,8 @@ export const insights = defineMessages({
       unavailable: 'Zu wenige Besuche zum Schätzen',
       unavailableExplanation:
         'Nach drei Besuchen siehst du, wie viele noch fehlen, bis es sich rentiert.',
-      surplus: '{{amount}} über dem Ticketpreis',
-      surplusExplanation: 'Was du bisher gespart hast, minus dem, was die Saison gekostet hat.',
+      surplus: '{{amount}} im Plus',
+      surplusExplanation: 'Was du bisher gespart hast, abzüglich des Ticketpreises.',
     },
     projection: {
       breakEven: 'Rentiert sich voraussichtlich',
@@ -131,7 +132,7 @@ export const insights = defineMessages({
       atEarliest: 'Frühestens {{date}}, vielleicht gar nicht',
       notThisSeason: 'Nicht in diesem Tempo',
       unavailable:
-        'Zu wenige Besuche für eine Prognose: Sie braucht drei pro Person und vier Winterwochen oder eine Vorsaison.',
+        'Zu wenige Besuche für eine Prognose: Sie braucht drei pro Person und vier Winterwochen oder eine vergleichbare Vorsaison.',
       basis: {
         previousSeason:
           'Der Rest der Vorsaison, angepasst an dein heuriges Tempo, plus/minus ein Viertel.',
@@ -159,8 +160,8 @@ export const insights = defineMessages({
       empty: 'Für diesen Tag passt kein Ziel.',
       reason: {
         indoor: 'Drinnen bei Schlechtwetter',
-        unusedEntries_one: 'Noch {{count}} Eintritt frei',
-        unusedEntries_other: 'Noch {{count}} Eintritte frei',
+        unusedEntries_one: 'Noch {{count}} Eintritt offen',
+        unusedEntries_other: 'Noch {{count}} Eintritte offen',
         novelty: 'Diese Saison noch unbesucht',
         dry: 'Trockenes Wetter erwartet',
         revisit: 'Wieder einen Besuch wert',
@@ -168,15 +169,15 @@ export const insights = defineMessages({
     },
     entries: {
       title: 'Offene Eintritte',
-      summary: 'Was noch frei ist und was es wert ist',
-      count: 'Eintritte frei',
+      summary: 'Was noch offen ist und was es wert ist',
+      count: 'Eintritte offen',
       countExplanation:
         'Eintritte, die du bei Zielen mit einem Limit pro Person und Saison noch nutzen kannst.',
       value: 'Wert bis zu',
       valueExplanation:
         'Jeder Eintritt zum höchsten üblichen Tarif, der in dieser Saison noch gilt.',
-      left: '{{entryCount}} frei ({{amount}})',
-      leftWithoutFare: '{{entryCount}} frei',
+      left: '{{entryCount}}\u00a0offen ({{amount}})',
+      leftWithoutFare: '{{entryCount}}\u00a0offen',
       holders_one: '{{names}}: {{text}}',
       holders_other: '{{names}}: je {{text}}',
       deadline: {
@@ -210,6 +211,7 @@ export const insights = defineMessages({
         loss: 'Einzelkarten wären {{amount}} günstiger',
         equal: 'Kostet gleich viel wie Einzelkarten',
       },
+      priceMissing: 'Trag den Ticketpreis ein, um das Ergebnis zu sehen',
       value: 'Als Einzelkarten',
       valueExplanation:
         'Was die Besuche von {{season}} ohne Ticket kosten würden, ohne die Ziele, die du ausgeschaltet hast.',
@@ -218,7 +220,7 @@ export const insights = defineMessages({
         'Der Preis, den du hier einträgst, sonst der für die nächste Saison gespeicherte, sonst der dieser Saison.',
       detail: 'Besuche {{value}} · Ticket\u00a0{{price}}',
       repricedDetail: 'Besuche {{value}} zu den neuen Tarifen · Ticket\u00a0{{price}}',
-      edit: 'Nächstes Ticket von {{name}}',
+      edit: 'Nächstes Ticket für {{name}}',
       familyNote:
         'Den Familienpreis für Kinder gibt es nur mit dem Ticket eines Elternteils. Entscheide daher nach dem gemeinsamen Ergebnis.',
       destinations: 'Ziele, die zählen',

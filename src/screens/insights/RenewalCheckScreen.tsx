@@ -9,15 +9,15 @@ import { Screen } from '../../components/ui/Screen';
 import { useRouteSeason } from '../../hooks/insights/useRouteSeason';
 import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootScreenProps } from '../../navigation/routeTypes';
+import { selectHasSeasonEnded } from '../../store/insights/insightSelectors';
 import { selectProUnlocked } from '../../store/pro/proState';
-import { selectToday } from '../../store/runtimeSlice';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 
 function RenewalCheck({ seasonId }: { seasonId: string | undefined }) {
   const { t } = useTranslation();
-  const today = useAppSelector(selectToday);
   const season = useRouteSeason(seasonId);
   const hasVisits = useAppSelector((state) => selectLedger(state, season?.id).visitCount > 0);
+  const hasSeasonEnded = useAppSelector((state) => season && selectHasSeasonEnded(state, season));
   if (!season || !hasVisits)
     return (
       <EmptyState
@@ -28,7 +28,7 @@ function RenewalCheck({ seasonId }: { seasonId: string | undefined }) {
     );
   return (
     <>
-      {season.status === 'active' && today < season.endDate && (
+      {!hasSeasonEnded && (
         <Banner message={t('insights.renewal.seasonRunning', { season: season.label })} />
       )}
       <RenewalResults season={season} />

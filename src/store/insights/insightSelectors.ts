@@ -8,6 +8,7 @@ import { findPriorYearSeason } from '../../domain/insights/seasonComparison';
 import type { Ledger } from '../../domain/ledger';
 import { listProductOptions } from '../../domain/productOptions';
 import type { Season } from '../../domain/records';
+import { selectToday } from '../runtimeSlice';
 import { selectVisibleDestinations } from '../selectors/destinationSelectors';
 import { selectLedger } from '../selectors/ledgerSelectors';
 import { selectProfiles } from '../selectors/profileSelectors';
@@ -48,6 +49,11 @@ const selectPriorYearSeason = createSelector(
 export function selectPriorYearLedger(state: RootState, season: Season): Ledger | undefined {
   const priorSeason = selectPriorYearSeason(state, season);
   return priorSeason && selectLedger(state, priorSeason.id);
+}
+
+/** True when `season` is closed or its last day has passed. */
+export function selectHasSeasonEnded(state: RootState, season: Season): boolean {
+  return season.status === 'closed' || selectToday(state) > season.endDate;
 }
 
 export function selectNextSeasonPasses(state: RootState, season: Season) {
