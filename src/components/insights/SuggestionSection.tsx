@@ -4,13 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '../../data/catalog';
 import type { PartyContext } from '../../domain/insights/partyContext';
-import {
-  getWeekendDate,
-  listLatestParty,
-  suggestDestinations,
-} from '../../domain/insights/suggestions';
+import { getWeekendDate, suggestDestinations } from '../../domain/insights/suggestions';
 import type { IsoDate } from '../../domain/isoDate';
 import type { Season } from '../../domain/records';
+import { listUsualProfiles } from '../../domain/visits/visitQuote';
 import { isWetForecast } from '../../domain/weather/weatherConditions';
 import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { usePassHolderContext } from '../../hooks/insights/usePassHolderContext';
@@ -43,10 +40,11 @@ const SuggestionList = memo(function SuggestionList({
     date,
   });
   const selectableProfiles = useAppSelector(selectSelectableProfiles);
-  const profiles = listLatestParty(
-    context.ledger,
-    context.profiles.filter((profile) => selectableProfiles.includes(profile)),
-  );
+  const profiles = listUsualProfiles({
+    days: context.ledger.days,
+    seasonPasses: context.seasonPasses,
+    selectableProfiles: context.profiles.filter((profile) => selectableProfiles.includes(profile)),
+  });
   const suggestions = suggestDestinations({
     ...context,
     profiles,

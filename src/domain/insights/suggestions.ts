@@ -2,11 +2,7 @@ import type { Coordinates, Destination } from '../destinations';
 import { countRemainingEntries } from '../entryLimits';
 import { calculateDistanceMeters } from '../explore/distance';
 import { addCalendarDays, getMonthNumber, parseIsoDate, type IsoDate } from '../isoDate';
-import type { Ledger } from '../ledger';
-import type { Profile } from '../records';
 import { containsDate } from '../seasons';
-import { hasAttendee } from '../visits/duplicateVisits';
-import { listLatestVisits } from '../visits/visitHistory';
 import { isAvailableOn, listDefaultAmountsCents, type PartyContext } from './partyContext';
 
 const SUGGESTION_COUNT = 3;
@@ -49,13 +45,6 @@ export interface Suggestion {
 /** Returns the next Saturday; on a Saturday, the following day. */
 export function getWeekendDate(today: IsoDate): IsoDate {
   return addCalendarDays(today, Math.max(1, SATURDAY - parseIsoDate(today).getDay()));
-}
-
-/** Returns those of `profiles` who attended the latest visit, or all of them when none did. */
-export function listLatestParty(ledger: Ledger, profiles: readonly Profile[]): readonly Profile[] {
-  const [latestVisit] = listLatestVisits(ledger.days, 1);
-  const party = profiles.filter(({ id }) => latestVisit && hasAttendee(latestVisit, id));
-  return party.length > 0 ? party : profiles;
 }
 
 function scoreDestination(input: SuggestionInput, destination: Destination): Suggestion {
