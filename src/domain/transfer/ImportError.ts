@@ -6,6 +6,7 @@ type ImportErrorCode =
   | 'unsupportedFormat'
   | 'workbook'
   | 'malformedJson'
+  | 'notUnicode'
   | 'notBackup'
   | 'newerSchema'
   | 'unknownSchema'

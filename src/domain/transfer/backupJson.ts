@@ -1,3 +1,4 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { z } from 'zod';
 
 import { SCHEMA_VERSION, type StoredRecord } from '../records';
@@ -24,11 +25,13 @@ export function formatBackupJson(records: readonly StoredRecord[], exportedAt: D
   ];
 }
 
-function parseJson(text: string): unknown {
+function parseJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(text);
-  } catch {
-    throw new ImportError('malformedJson');
+    return JSON.parse(
+      new TextDecoder(getBOMEncoding(bytes) ?? undefined, { fatal: true }).decode(bytes),
+    );
+  } catch (error) {
+    throw new ImportError(error instanceof SyntaxError ? 'malformedJson' : 'notUnicode');
   }
 }
 
@@ -45,8 +48,8 @@ function parseRecord(value: unknown, index: number): StoredRecord {
 }
 
 /** Returns the validated records, or throws an `ImportError` for the first defect. */
-export function parseBackupJson(text: string): StoredRecord[] {
-  const header = headerSchema.safeParse(parseJson(text));
+export function parseBackupJson(bytes: Uint8Array): StoredRecord[] {
+  const header = headerSchema.safeParse(parseJson(bytes));
   if (!header.success) throw new ImportError('notBackup');
   const { schemaVersion, records } = header.data;
   if (schemaVersion !== SCHEMA_VERSION) {

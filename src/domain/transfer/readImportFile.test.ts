@@ -7,6 +7,7 @@ import { readImportFile } from './readImportFile';
 
 const jsonText = readFixture('version-1/backup.json').toString();
 const jsonBytes = strToU8(jsonText);
+const windows1252Bytes = Buffer.from(jsonText.replace('€', '\x80'), 'latin1');
 const { records } = JSON.parse(jsonText);
 const createJson = (overrides: object) => JSON.stringify({ ...JSON.parse(jsonText), ...overrides });
 
@@ -26,6 +27,12 @@ const UNUSABLE_FILES: [description: string, code: string, create: () => Uint8Arr
   ['an .xls file', 'workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['truncated JSON', 'malformedJson', () => jsonText.slice(0, 500)],
   ['JSON below a comment', 'malformedJson', () => `// backup\n${jsonText}`],
+  ['JSON in Windows-1252', 'notUnicode', () => windows1252Bytes],
+  [
+    'archived JSON in Windows-1252',
+    'notUnicode',
+    () => zipSync({ 'backup.json': windows1252Bytes }),
+  ],
   ['JSON of another app', 'notBackup', () => '[{"visits":[]}]'],
   ['a newer schemaVersion', 'newerSchema', () => createJson({ schemaVersion: 2, records: {} })],
   ['a missing schemaVersion', 'unknownSchema', () => createJson({ schemaVersion: undefined })],
@@ -106,8 +113,11 @@ test('an invalid record is reported with its position and field', async () => {
 
 test.each([
   ['fault case 2: JSON with a byte order mark', Buffer.from(`\ufeff${jsonText}`)],
+  [
+    'archived JSON in UTF-16',
+    zipSync({ 'backup.json': Buffer.from(`\ufeff${jsonText}`, 'utf16le') }),
+  ],
   ['JSON in UTF-16', Buffer.from(`\ufeff${jsonText}`, 'utf16le')],
-  ['JSON in Windows-1252', Buffer.from(jsonText.replace('€', '\x80'), 'latin1')],
   [
     'indented JSON with CRLF',
     JSON.stringify(JSON.parse(jsonText), null, 2).replaceAll('\n', '\r\n'),
@@ -115,6 +125,17 @@ test.each([
 ])('%s gives the same records', async (_description, content) => {
   expect((await readBackup(content)).records).toEqual(records);
 });
+
+test.each(['utf8', 'latin1'] as const)(
+  'a %s file whose only umlaut is in row 5001 is decoded',
+  async (encoding) => {
+    const csv = createCsv(`${'5.12.26;Nordkette;Anna;1\n'.repeat(5_000)}6.12.26;Kühtai;Anna;1`);
+    expect(await readImportFile(createFakeFile(Buffer.from(csv, encoding)))).toHaveProperty(
+      'table.rows.5000.cells.1',
+      'Kühtai',
+    );
+  },
+);
 
 test('a repacked archive yields photos by photoId only, whatever its entries are named', async () => {
   const photo = new Uint8Array([1, 2, 3]);

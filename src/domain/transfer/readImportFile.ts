@@ -1,5 +1,4 @@
-import { isomorphicDecode } from '@exodus/bytes/encoding.js';
-import { strFromU8 } from 'fflate';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
 import { MAX_PHOTO_BYTES } from '../inputLimits';
 import { listReferencedPhotoIds, type StoredRecord } from '../records';
@@ -46,7 +45,7 @@ async function readBackupArchive(source: ByteSource): Promise<Backup> {
   if (photoEntries.some(({ sizeBytes }) => sizeBytes > MAX_PHOTO_BYTES))
     throw new ImportError('photoTooLarge', { limit: MAX_PHOTO_BYTES / 1024 });
 
-  const records = parseBackupJson(strFromU8(await readZipEntry(source, jsonEntry)));
+  const records = parseBackupJson(await readZipEntry(source, jsonEntry));
   // A photo is stored under the validated `photoId` of its record, never under an entry name.
   const entriesByName = new Map(photoEntries.map((entry) => [entry.name, entry]));
   const photoReaders = records.flatMap(listReferencedPhotoIds).flatMap((photoId) => {
@@ -56,9 +55,8 @@ async function readBackupArchive(source: ByteSource): Promise<Backup> {
   return { records, photoReaders: new Map(photoReaders) };
 }
 
-/** Refuses a file with too many records at once, before the much slower decoding and parsing. */
-function assertRawRecordCount(bytes: Uint8Array): void {
-  const rawText = isomorphicDecode(bytes);
+/** Refuses a file with too many records at once, before the much slower parsing. */
+function assertRawRecordCount(rawText: string): void {
   // A JSON record has one `updatedAt`, and a CSV row with a date has a digit.
   const recordPattern = rawText.includes('"updatedAt"') ? /"updatedAt"/g : /\d[^\r\n]*/g;
   let recordCount = 0;
@@ -78,15 +76,12 @@ export async function readImportFile(source: ByteSource): Promise<ImportContent>
   assertImportSize(source.sizeBytes);
 
   const bytes = await source.readBytes(0, source.sizeBytes);
-  assertRawRecordCount(bytes);
-  const text = decodeText(bytes);
-  const trimmedText = text.trim();
-  if (trimmedText === '') throw new ImportError('empty');
-  if (UNSUPPORTED_TEXT.test(trimmedText)) throw new ImportError('unsupportedFormat');
-  return JSON_TEXT.test(trimmedText)
-    ? {
-        format: 'backup',
-        backup: { records: parseBackupJson(trimmedText), photoReaders: new Map() },
-      }
-    : { format: 'csv', table: parseCsvTable(text) };
+  // Only ASCII characters identify the format, so a wrong code page does not matter here.
+  const rawText = legacyHookDecode(bytes).trim();
+  if (rawText === '') throw new ImportError('empty');
+  if (UNSUPPORTED_TEXT.test(rawText)) throw new ImportError('unsupportedFormat');
+  assertRawRecordCount(rawText);
+  return JSON_TEXT.test(rawText)
+    ? { format: 'backup', backup: { records: parseBackupJson(bytes), photoReaders: new Map() } }
+    : { format: 'csv', table: parseCsvTable(decodeText(bytes)) };
 }

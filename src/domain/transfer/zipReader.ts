@@ -1,10 +1,12 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { crc32 } from '@exodus/bytes/crc.js';
+import { Inflate } from 'fflate';
 
 import type { ByteSource } from './ByteSource';
 import { ImportError } from './ImportError';
 
 // Entries are located through the central directory. fflate's `unzipSync` needs the whole archive in
 // memory, and its streaming `Unzip` ends an entry at any header signature, which JPEG data can contain.
+// Neither verifies checksums.
 
 const END_RECORD_SIGNATURE = 0x06054b50;
 const END_RECORD_BYTES = 22;
@@ -61,7 +63,7 @@ export async function listZipEntries(source: ByteSource): Promise<ZipEntry[]> {
       name: nameDecoder.decode(bytes.subarray(nameStart, nameEnd)),
       isEncrypted: (view.getUint16(offset + 8, true) & 1) === 1,
       isCompressed: view.getUint16(offset + 10, true) !== STORED_METHOD,
-      checksum: view.getInt32(offset + 16, true),
+      checksum: view.getUint32(offset + 16, true),
       compressedSizeBytes: view.getUint32(offset + 20, true),
       sizeBytes: view.getUint32(offset + 24, true),
       headerOffset: view.getUint32(offset + 42, true),
@@ -90,14 +92,6 @@ function inflateBytes(compressedBytes: Uint8Array, sizeBytes: number): Uint8Arra
   return output;
 }
 
-/** fflate exposes CRC-32 only through its ZIP input streams. */
-function calculateChecksum(bytes: Uint8Array): number {
-  const stream = new ZipPassThrough('');
-  stream.ondata = () => undefined;
-  stream.push(bytes, true);
-  return stream.crc | 0;
-}
-
 /** Allocates `entry.sizeBytes`, so the caller must check that against its limit first. */
 export async function readZipEntry(
   source: ByteSource,
@@ -110,8 +104,6 @@ export async function readZipEntry(
     entry.headerOffset + LOCAL_HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
   const { bytes } = await readRange(source, dataOffset, entry.compressedSizeBytes);
   const content = entry.isCompressed ? inflateBytes(bytes, entry.sizeBytes) : bytes;
-  assertIntegrity(
-    content.length === entry.sizeBytes && calculateChecksum(content) === entry.checksum,
-  );
+  assertIntegrity(content.length === entry.sizeBytes && crc32(content) === entry.checksum);
   return content;
 }

@@ -12,6 +12,8 @@ export const dataFileErrors = defineMessages({
     workbook:
       'This is a workbook from Excel or a similar app. Open it, choose File → Save As (or Export) → “CSV UTF-8”, and import that file.',
     malformedJson: 'This JSON file is damaged or incomplete. Export or download it again.',
+    notUnicode:
+      'This backup is damaged or was saved in another encoding, such as ANSI. Use the original file, or save it as UTF-8.',
     notBackup: 'This JSON file is not a Gipfelplus backup.',
     newerSchema:
       'This backup comes from a newer version of Gipfelplus. Update the app and try again.',
@@ -41,6 +43,8 @@ export const dataFileErrors = defineMessages({
       'Das ist eine Arbeitsmappe aus Excel oder einer ähnlichen App. Öffne sie, wähle Datei → Speichern unter (oder Exportieren) → „CSV UTF-8“ und importiere diese Datei.',
     malformedJson:
       'Diese JSON-Datei ist beschädigt oder unvollständig. Exportiere oder lade sie noch einmal.',
+    notUnicode:
+      'Diese Sicherung ist beschädigt oder wurde in einer anderen Codierung gespeichert, etwa ANSI. Nimm die Originaldatei oder speichere sie als UTF-8.',
     notBackup: 'Diese JSON-Datei ist keine Gipfelplus-Sicherung.',
     newerSchema:
       'Diese Sicherung stammt aus einer neueren Version von Gipfelplus. Aktualisiere die App und versuch es noch einmal.',
