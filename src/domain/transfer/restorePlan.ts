@@ -22,6 +22,8 @@ interface RestorePlan {
   acceptedRecords: StoredRecord[];
   /** Live in the file and deleted on this device since. Only a confirmed restore revives them. */
   deletedLaterRecords: LiveRecord[];
+  /** The versions on this device that stay, because the file's are equal or older. */
+  retainedRecords: StoredRecord[];
   counts: RestoreCounts;
 }
 
@@ -43,6 +45,9 @@ export function planRestore(
   return {
     acceptedRecords: accepted,
     deletedLaterRecords,
+    retainedRecords: [...unchanged, ...superseded].flatMap(
+      (record) => getRecord(getRecordKey(record)) ?? [],
+    ),
     counts: {
       added: acceptedLiveRecords.length - updatedCount,
       updated: updatedCount,

@@ -91,6 +91,23 @@ test('previewRestore counts each outcome, and never offers to revive a merged re
   });
 });
 
+test('a photo that was removed from its visit after the backup is not restored', async () => {
+  const { store, services } = await createTestStore({ scenario: 'single' });
+  const backup = await readBackup(readFixture('version-1/backup.zip'));
+  const card = { kind: 'seasonCard', id: 'card-1' } as const;
+  await store.dispatch(restoreBackup({ ...backup, photoReaders: new Map() }));
+  await store.dispatch(
+    commitChanges([createSaveChange(createVisit({ id: 'visit-1' })), createDeleteChange(card)]),
+  );
+
+  expect(await store.dispatch(previewRestore(backup))).toMatchObject({
+    photoCount: 0,
+    missingPhotoCount: 0,
+  });
+  await store.dispatch(restoreBackup(backup));
+  expect(await services.photoStorage.listPhotoIds()).toEqual([]);
+});
+
 test('fault case 19: a visit deleted after the export returns only on request, and outranks its synced tombstone', async () => {
   const { store } = await createTestStore({ scenario: 'single' });
   const visit = createVisit({ id: 'a' });

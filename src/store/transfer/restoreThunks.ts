@@ -47,29 +47,24 @@ function assertProfileLimit(state: RootState, records: readonly StoredRecord[]):
     throw new RuleViolationError('profileLimit', { count: MAX_PROFILE_COUNT });
 }
 
-/** Returns the ids of the photos that the backup's records refer to and this device lacks. */
+/** Returns the ids of the photos that `records` refer to and this device lacks. */
 async function listAbsentPhotoIds(
   photoStorage: PhotoStorage,
-  { records }: Backup,
-  excludedRecords: readonly StoredRecord[],
+  records: readonly StoredRecord[],
 ): Promise<string[]> {
   const storedIds = new Set(await photoStorage.listPhotoIds());
-  const excludedSet = new Set(excludedRecords);
-  const photoIds = records
-    .filter((record) => !excludedSet.has(record))
-    .flatMap(listReferencedPhotoIds);
-  return [...new Set(photoIds)].filter((photoId) => !storedIds.has(photoId));
+  const photoIds = new Set(records.flatMap(listReferencedPhotoIds));
+  return [...photoIds].filter((photoId) => !storedIds.has(photoId));
 }
 
 export function previewRestore(backup: Backup): AppThunk<Promise<RestorePreview>> {
   return async (_dispatch, getState, { repository, services }) => {
     const plan = planRestore(repository.getRecord, backup.records);
     assertProfileLimit(getState(), plan.acceptedRecords);
-    const photoIds = await listAbsentPhotoIds(
-      services.photoStorage,
-      backup,
-      plan.deletedLaterRecords,
-    );
+    const photoIds = await listAbsentPhotoIds(services.photoStorage, [
+      ...plan.acceptedRecords,
+      ...plan.retainedRecords,
+    ]);
     const photoCount = photoIds.filter((photoId) => backup.photoReaders.has(photoId)).length;
     return { counts: plan.counts, photoCount, missingPhotoCount: photoIds.length - photoCount };
   };
@@ -82,9 +77,12 @@ export function restoreBackup(
 ): AppThunk<Promise<RestoreResult>> {
   return async (dispatch, _getState, { repository, services: { photoStorage } }) => {
     const planMerge = () => planRestore(repository.getRecord, backup.records);
-    const excludedRecords =
-      includeDeletedLater || backup.photoReaders.size === 0 ? [] : planMerge().deletedLaterRecords;
-    const photoIds = await listAbsentPhotoIds(photoStorage, backup, excludedRecords);
+    const plan = planMerge();
+    const photoIds = await listAbsentPhotoIds(photoStorage, [
+      ...plan.acceptedRecords,
+      ...plan.retainedRecords,
+      ...(includeDeletedLater ? plan.deletedLaterRecords : []),
+    ]);
     const completeStep = createStepCounter(photoIds.length, onProgress);
     const writtenPhotoIds: string[] = [];
     try {
