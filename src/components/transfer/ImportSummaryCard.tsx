@@ -31,19 +31,17 @@ export function ImportSummaryCard({
   return (
     <Card testID="import-preview">
       <CardHeading icon="document-text-outline" title={fileName} subtitle={subtitle} />
-      <Row gap="xs" align="stretch">
+      <Row wrap gap="xs" align="stretch">
         {COUNT_NAMES.map((name) => (
           <Column key={name} accessible gap="none" align="center" style={styles.tile}>
             <Text
               variant="figure"
-              numberOfLines={1}
-              adjustsFontSizeToFit
               color={counts[name] > 0 ? 'text' : 'textMuted'}
               testID={`import-count-${name}`}
             >
               {formatNumber(counts[name])}
             </Text>
-            <Text variant="footnoteStrong" numberOfLines={1} adjustsFontSizeToFit color="textMuted">
+            <Text variant="footnoteStrong" color="textMuted">
               {t(`data.preview.${name}`)}
             </Text>
           </Column>
@@ -69,9 +67,10 @@ export function SummaryLine({ label, valueText }: { label: string; valueText: st
 
 const useStyles = createStyleHook(({ colors }) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '28%',
     paddingVertical: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.field,
     backgroundColor: colors.field,
   },

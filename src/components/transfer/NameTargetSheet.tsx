@@ -41,10 +41,13 @@ export function NameTargetSheet({
 }: NameTargetSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const searchCandidates = useMemo(
-    () => createTextSearch(candidates, ({ name, town }) => `${name} ${town ?? ''}`),
-    [candidates],
-  );
+  const searchCandidates = useMemo(() => {
+    const isAssigned = ({ id }: NameCandidate) => id === assignment.id;
+    return createTextSearch(
+      [...candidates.filter(isAssigned), ...candidates.filter((other) => !isAssigned(other))],
+      ({ name, town }) => `${name} ${town ?? ''}`,
+    );
+  }, [assignment.id, candidates]);
   const matches = searchCandidates(query);
   return (
     <Sheet title={title} onClose={onClose} testID="import-target-sheet">
