@@ -6,12 +6,10 @@ import { downloadExport, selectImportFile } from './support/transfer';
 
 const parseRecords = (json: Uint8Array) => JSON.parse(strFromU8(json)).records;
 
-/** Clears the app's storage, as a reinstall does, and opens the preview of `file` from onboarding. */
-async function previewAfterReinstall(page: Page, file: Buffer) {
-  const { origin } = new URL(page.url());
-  const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
-  await openApp(page);
+/** Deletes all data on the Data screen, and opens the preview of `file` from onboarding. */
+async function previewAfterDeletion(page: Page, file: Buffer) {
+  await page.getByTestId('delete-all-data').click();
+  await page.getByTestId('dialog-confirm').click();
   await page.getByTestId('onboarding-restore').click();
   await expect(page.getByTestId('import-select-file')).toBeVisible();
   await expect(page.getByTestId('export-backup')).toHaveCount(0);
@@ -23,12 +21,15 @@ test('acceptance check 9: a ZIP backup returns all records and byte-identical ph
 }) => {
   await openApp(page, '/settings/data', { scenario: 'demo' });
   const archive = await downloadExport(page, 'backup');
-  await previewAfterReinstall(page, archive);
+  const { 'backup.json': json, ...photos } = unzipSync(archive);
+  await previewAfterDeletion(page, archive);
   await page.getByTestId('import-confirm').click();
   await expect(page.getByTestId('import-result')).toContainText('Backup restored');
+  await expect(page.getByTestId('import-result')).toContainText(
+    `${Object.keys(photos).length} photos`,
+  );
 
   await page.goto('/settings/data');
-  const { 'backup.json': json, ...photos } = unzipSync(archive);
   const { 'backup.json': restoredJson, ...restoredPhotos } = unzipSync(
     await downloadExport(page, 'backup'),
   );
@@ -41,7 +42,7 @@ test('acceptance check 9: a ZIP backup returns all records and byte-identical ph
 test('acceptance check 9: a JSON export returns all records unchanged', async ({ page }) => {
   await openApp(page, '/settings/data', { scenario: 'demo' });
   const json = await downloadExport(page, 'json');
-  await previewAfterReinstall(page, json);
+  await previewAfterDeletion(page, json);
   await expect(page.getByTestId('import-count-added')).toHaveText(
     String(parseRecords(json).length),
   );
