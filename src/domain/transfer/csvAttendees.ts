@@ -1,4 +1,3 @@
-import { MAX_PROFILE_COUNT } from '../inputLimits';
 import { parseAmountCents, type DecimalSeparator } from '../money';
 import type { RowProblem } from './csvTypes';
 
@@ -22,28 +21,38 @@ interface RowAttendees {
 
 export type CellProblem = Omit<RowProblem, 'lineNumber'>;
 
+/** Null for an empty cell. */
+type AmountCell = number | null | CellProblem;
+
+interface AttendeeFormat {
+  parseAmount: (text: string) => AmountCell;
+  hasAttendanceCounts: boolean;
+  sharedAmountMode: SharedAmountMode;
+}
+
 const ATTENDANCE_MARK = /^(x|ja?|y(es)?|wahr|true|dabei|[✓✔✅☑]\ufe0f?)$/i;
 const ABSENCE_MARK = /^(n(ein|o)?|falsch|false)?$/i;
 /** Excel's accounting format writes zero as a dash. */
 const ZERO_DASH = /^(€\s*)?[-–—]+(\s*€)?$/;
 const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e[+-]\d+$/i;
-const NAME_SEPARATOR = /[,;+&/\n]| (?:und|and|u\.) /i;
+const FREE_ADMISSION = /^(gratis|frei|kostenlos|inkl(\.|usive|udiert)?|free|included)$/i;
+const SMALL_COUNT = /^([0-3]([.,]0+)?|0[.,]50?)$/;
+const COUNT_OF_ONE = /^1([.,]0+)?$/;
 
 export function isAttendanceMark(text: string): boolean {
   return ATTENDANCE_MARK.test(text);
 }
 
-/** Splits `Anna, Ben und Clara`. */
-export function splitNames(text: string): string[] {
-  const names = text
-    .split(NAME_SEPARATOR)
-    .map((name) => name.trim())
-    .filter(Boolean);
-  return names.length > MAX_PROFILE_COUNT ? [text] : names;
+/** Person columns whose numbers are 1 and other small counts record attendance, not euros. */
+export function areAttendanceCounts(texts: readonly string[]): boolean {
+  return (
+    texts.some((text) => COUNT_OF_ONE.test(text)) &&
+    texts.every((text) => SMALL_COUNT.test(text) || !/\d/.test(text))
+  );
 }
 
-function parseAmountCell(text: string, separator?: DecimalSeparator): number | null | CellProblem {
-  if (ZERO_DASH.test(text)) return 0;
+export function parseAmountCell(text: string, separator?: DecimalSeparator): AmountCell {
+  if (ZERO_DASH.test(text) || FREE_ADMISSION.test(text)) return 0;
   const numberText = SCIENTIFIC_NUMBER.test(text)
     ? Number(text.replace(',', '.')).toFixed(2)
     : text.normalize('NFKC');
@@ -52,42 +61,48 @@ function parseAmountCell(text: string, separator?: DecimalSeparator): number | n
   return result.errorCode === 'empty' ? null : { code: result.errorCode, value: text };
 }
 
-function isProblem(value: number | null | CellProblem): value is CellProblem {
+function isProblem(value: AmountCell): value is CellProblem {
   return typeof value === 'object' && value !== null;
 }
 
 /** The saved amount, or else the regular price less what was paid. */
-function parseRowAmount(cells: AttendeeCells, separator?: DecimalSeparator) {
-  if (cells.amountText !== '') return parseAmountCell(cells.amountText, separator);
-  const priceCents = parseAmountCell(cells.priceText, separator);
+function parseRowAmount(cells: AttendeeCells, { parseAmount }: AttendeeFormat) {
+  if (cells.amountText !== '') return parseAmount(cells.amountText);
+  const priceCents = parseAmount(cells.priceText);
   if (typeof priceCents !== 'number') return priceCents;
-  const paidCents = parseAmountCell(cells.paidText, separator);
+  const paidCents = parseAmount(cells.paidText);
   return isProblem(paidCents) ? paidCents : Math.max(0, priceCents - (paidCents ?? 0));
 }
 
 export function parseAttendees(
   cells: AttendeeCells,
-  separator: DecimalSeparator | undefined,
-  sharedAmountMode: SharedAmountMode,
+  format: AttendeeFormat,
 ): RowAttendees | CellProblem {
   const names = [...cells.names];
   const ownAmounts: RowAttendees['attendees'] = [];
+  const zeroAmounts: RowAttendees['attendees'] = [];
   for (const { name, text } of cells.personCells) {
-    if (isAttendanceMark(text)) names.push(name);
+    if (isAttendanceMark(text) || (format.hasAttendanceCounts && COUNT_OF_ONE.test(text)))
+      names.push(name);
     else if (!ABSENCE_MARK.test(text) && !ZERO_DASH.test(text)) {
-      const amountCents = parseAmountCell(text, separator);
+      const amountCents = format.parseAmount(text);
       if (isProblem(amountCents)) return amountCents;
-      ownAmounts.push({ profileName: name, amountCents });
+      if (amountCents && format.hasAttendanceCounts)
+        return { code: 'attendanceCount', value: text };
+      const isPresent = amountCents || FREE_ADMISSION.test(text);
+      (isPresent ? ownAmounts : zeroAmounts).push({ profileName: name, amountCents });
     }
   }
-  // Beside other people's amounts, a zero is what a formula shows for someone who was absent.
-  const hasNonZeroEntry = names.length > 0 || ownAmounts.some(({ amountCents }) => amountCents);
-  const attendees = ownAmounts.filter(({ amountCents }) => amountCents || !hasNonZeroEntry);
+  // Beside other people's entries, a zero is what a formula shows for someone who was absent.
+  const isZeroAbsent = format.hasAttendanceCounts || names.length + ownAmounts.length > 0;
+  const attendees = isZeroAbsent ? ownAmounts : zeroAmounts;
 
   // A row with amounts per person has at most a row total besides, which belongs to nobody.
-  const rowCents = attendees.length > 0 ? null : parseRowAmount(cells, separator);
+  const rowCents = ownAmounts.some(({ amountCents }) => amountCents)
+    ? null
+    : parseRowAmount(cells, format);
   if (isProblem(rowCents)) return rowCents;
-  const shareCount = sharedAmountMode === 'total' ? names.length : 1;
+  const shareCount = format.sharedAmountMode === 'total' ? names.length : 1;
   names.forEach((profileName, index) => {
     const amountCents =
       rowCents && Math.floor(rowCents / shareCount) + Number(index < rowCents % shareCount);

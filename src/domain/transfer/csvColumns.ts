@@ -2,6 +2,7 @@ import { parseAmountCents } from '../money';
 import type { Profile } from '../records';
 import { isAttendanceMark } from './csvAttendees';
 import { parseDateParts } from './csvDates';
+import { isRunningTotal } from './csvRunningTotals';
 import type { CsvTable } from './csvTable';
 import { columnVocabulary, isTotalLabel, ticketTypeVocabulary } from './csvVocabulary';
 import { createNameMatcher } from './nameMatching';
@@ -62,15 +63,35 @@ function isMajority(values: readonly string[], predicate: (value: string) => unk
   return values.filter(predicate).length * 2 > values.length;
 }
 
+const isMoneyRole = (role?: ColumnRole) => role === 'amount' || role === 'price';
+
+/** Looks the column names up, and demotes columns whose values contradict their name. */
+function findColumnEntries(table: CsvTable, samples: readonly string[][]) {
+  const entries = table.columnNames.map(columnVocabulary.findEntry);
+  const moneyIndexes = entries.flatMap((entry, index) => (isMoneyRole(entry?.value) ? index : []));
+  return entries.map((entry, index) => {
+    if (moneyIndexes.some((addendIndex) => isRunningTotal(table, index, addendIndex)))
+      return { value: 'ignored', rank: 0 } as const;
+    const valuePattern = isMoneyRole(entry?.value) ? /\d/ : /./;
+    const hasValue = samples[index]?.some((value) => valuePattern.test(value));
+    return entry && !hasValue ? { ...entry, rank: Infinity } : entry;
+  });
+}
+
 /** Of several columns for one role the most specific name wins; a tie leaves them unrecognised. */
-function matchColumnNames(columnNames: readonly string[]): (ColumnRole | undefined)[] {
-  const entries = columnNames.map(columnVocabulary.findEntry);
+function matchColumnNames(
+  table: CsvTable,
+  samples: readonly string[][],
+): (ColumnRole | undefined)[] {
+  const entries = findColumnEntries(table, samples);
   return entries.map((entry, index) => {
     if (!entry || entry.value === 'ignored') return entry?.value;
     const otherRanks = entries.flatMap((other, otherIndex) =>
       otherIndex !== index && other?.value === entry.value ? other.rank : [],
     );
-    if (otherRanks.some((rank) => rank < entry.rank)) return 'ignored';
+    // A second price can be what was paid.
+    if (otherRanks.some((rank) => rank < entry.rank))
+      return entry.value === 'price' ? undefined : 'ignored';
     return otherRanks.includes(entry.rank) ? undefined : entry.value;
   });
 }
@@ -78,7 +99,7 @@ function matchColumnNames(columnNames: readonly string[]): (ColumnRole | undefin
 export function detectColumns(table: CsvTable, profiles: readonly Profile[]): ColumnDetection {
   const matchProfile = createNameMatcher([profiles]);
   const samples = table.columnNames.map((_, index) => listSampleValues(table, index));
-  const roles = matchColumnNames(table.columnNames);
+  const roles = matchColumnNames(table, samples);
   const hasRole = (...candidates: ColumnRole[]) => candidates.some((role) => roles.includes(role));
 
   samples.forEach((values, index) => {
@@ -102,7 +123,7 @@ export function detectColumns(table: CsvTable, profiles: readonly Profile[]): Co
   // An unknown column is irrelevant once the people and amounts that it could hold are found elsewhere.
   const isIrrelevant = (index: number) =>
     hasRole('profile')
-      ? hasRole('amount', 'price')
+      ? hasRole('amount') || (hasRole('price') && !numericIndexes.includes(index))
       : hasRole('personAmount') && !numericIndexes.includes(index);
   const isCertain =
     hasRequiredRoles(roles) && roles.every((role, index) => role ?? isIrrelevant(index));
@@ -114,6 +135,8 @@ export function detectColumns(table: CsvTable, profiles: readonly Profile[]): Co
       if (!hasRole('profile', 'personAmount') && isMajority(values, matchProfile)) return 'profile';
       return hasRole('destination') ? 'ignored' : 'destination';
     }
+    const isCountName = /^(anz|count)/i.test(name) || ticketTypeVocabulary.findEntry(name);
+    if (isCountName && values.every((value) => /^\d$/.test(value))) return 'ignored';
     const isPersonName = name !== '' && !isTotalLabel(name) && !columnVocabulary.findEntry(name);
     if (
       isPersonName &&

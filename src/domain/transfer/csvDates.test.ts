@@ -61,6 +61,8 @@ test.each([
   '05.12.1926',
   'Dezember 2026',
   '5.-6.12.2026',
+  '5-6.12.',
+  '5/6.12',
   '63',
 ])('%j is not a date', (text) => {
   expect(parseDate(text)).toBeUndefined();

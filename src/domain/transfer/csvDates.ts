@@ -40,7 +40,8 @@ const UTC_TIMESTAMP = /^\d{4}-\d{2}-\d{2}T(?!00:00)[\d:.]+Z$/;
 const SERIAL_NUMBER = /^([3-7]\d{4})(?:[.,]\d+)?$/;
 const COMPACT_DATE = /^(20\d{2})(\d{2})(\d{2})$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/. ](\d{1,2})[-/. ](\d{1,2})\.?$/;
-const YEAR_LAST_DATE = /^(\d{1,2}) ?([-/. ]) ?(\d{1,2})(?: ?[-/. ] ?(\d{4}|\d{2})?)?\.?$/;
+/** Both separators are equal, because `5-6.12.` is a range of days. */
+const YEAR_LAST_DATE = /^(\d{1,2}) ?([-/. ]) ?(\d{1,2})(?: ?(?:\2| ) ?(\d{4}|\d{2})?)?\.?$/;
 
 function parseYear(digits: string | undefined): number | undefined {
   return digits === undefined ? undefined : Number(digits) + (digits.length === 2 ? MIN_YEAR : 0);

@@ -4,8 +4,9 @@ import { detectDecimalSeparator } from '../money';
 import { idSchema } from '../recordSchemas';
 import { getPassStartYear } from '../seasons';
 import {
+  areAttendanceCounts,
+  parseAmountCell,
   parseAttendees,
-  splitNames,
   type CellProblem,
   type SharedAmountMode,
 } from './csvAttendees';
@@ -17,9 +18,11 @@ import {
   resolveDate,
   type DateOrder,
 } from './csvDates';
-import { countValues, type CsvRow, type CsvTable } from './csvTable';
+import { createNameSplitter } from './csvPersonNames';
+import { createCellReader, partitionRows } from './csvRows';
+import type { CsvRow, CsvTable } from './csvTable';
 import type { CsvEntry, RowProblem } from './csvTypes';
-import { isTotalLabel, ticketTypeVocabulary } from './csvVocabulary';
+import { ticketTypeVocabulary } from './csvVocabulary';
 import { memoizeByText } from './memoizeByText';
 
 /** The user's answers to what a file leaves open. */
@@ -50,7 +53,6 @@ interface CsvReadOptions {
   roles: readonly ColumnRole[];
   answers: CsvAnswers;
   today: IsoDate;
-  /** A cell that equals one of these names is never split into several people. */
   profileNames: readonly string[];
 }
 
@@ -68,18 +70,11 @@ export function readCsvEntries(
   table: CsvTable,
   { roles, answers, today, profileNames }: CsvReadOptions,
 ): CsvReading {
-  const reading: CsvReading = {
-    entries: [],
-    problems: [],
-    skippedRows: [...table.titleRows],
-    question: undefined,
-  };
-  const getCell = ({ cells }: CsvRow, role: ColumnRole) => {
-    const index = roles.indexOf(role);
-    return (index >= 0 && cells[index]) || '';
-  };
+  const { visitRows, skippedRows } = partitionRows(table, roles);
+  const reading: CsvReading = { entries: [], problems: [], skippedRows, question: undefined };
+  const getCell = createCellReader(roles);
   const getDateParts = memoizeByText(parseDateParts);
-  const datedRows = table.rows.filter((row) => getDateParts(getCell(row, 'date')));
+  const datedRows = visitRows.filter((row) => getDateParts(getCell(row, 'date')));
   const listDistinctValues = (...columnRoles: ColumnRole[]) =>
     roles.flatMap((role, index) =>
       columnRoles.includes(role)
@@ -93,10 +88,12 @@ export function readCsvEntries(
   const separator = detectDecimalSeparator(
     listDistinctValues('amount', 'price', 'paid', 'personAmount'),
   );
-  // Person columns that hold nothing but 1 and 0 record attendance, not amounts of one euro.
-  const isAttendanceNumeric = listDistinctValues('personAmount').every((text) =>
-    /^[01]?$/.test(text),
-  );
+  const attendeeFormat = {
+    parseAmount: memoizeByText((text) => parseAmountCell(text, separator)),
+    hasAttendanceCounts: areAttendanceCounts(listDistinctValues('personAmount')),
+    sharedAmountMode: answers.sharedAmountMode ?? 'total',
+  };
+  const splitNames = createNameSplitter(profileNames, listDistinctValues('profile'));
   const personColumns = table.columnNames.flatMap((name, index) =>
     roles[index] === 'personAmount'
       ? { name: name.replace(/ ?[([]?(€|\bEUR)[)\]]?$/, ''), index }
@@ -116,14 +113,7 @@ export function readCsvEntries(
     if (personColumns.length > 0) return [];
     if (!roles.includes('profile')) return [''];
     const text = getCell(row, 'profile');
-    const isOneName =
-      profileNames.includes(text) || (text !== '' && getCell(row, 'visitId') !== '');
-    return isOneName ? [text] : splitNames(text);
-  }
-
-  function getPersonText({ cells }: CsvRow, index: number): string {
-    if (!isAttendanceNumeric) return cells[index] ?? '';
-    return cells[index] === '1' ? 'x' : '';
+    return text && getCell(row, 'visitId') ? [text] : splitNames(text);
   }
 
   function readRow(row: CsvRow): CsvEntry[] | CellProblem {
@@ -149,15 +139,12 @@ export function readCsvEntries(
 
     const cells = {
       names: listNames(row),
-      personCells: personColumns.map(({ name, index }) => ({
-        name,
-        text: getPersonText(row, index),
-      })),
+      personCells: personColumns.map(({ name, index }) => ({ name, text: row.cells[index] ?? '' })),
       amountText: getCell(row, 'amount'),
       priceText: getCell(row, 'price'),
       paidText: getCell(row, 'paid'),
     };
-    const result = parseAttendees(cells, separator, answers.sharedAmountMode ?? 'total');
+    const result = parseAttendees(cells, attendeeFormat);
     if ('code' in result) return result;
     const longName = result.attendees.find(
       ({ profileName }) => profileName.length > MAX_PROFILE_NAME_LENGTH,
@@ -178,21 +165,9 @@ export function readCsvEntries(
     }));
   }
 
-  function isAnnotationRow(row: CsvRow): boolean {
-    const dateText = getCell(row, 'date');
-    if (getDateParts(dateText))
-      return (
-        /^(summe|gesamt|total):?$/i.test(getCell(row, 'destination')) && !getCell(row, 'visitId')
-      );
-    const isRepeatedHeader =
-      dateText !== '' && dateText === table.columnNames[roles.indexOf('date')];
-    return isRepeatedHeader || countValues(row.cells) === 1 || row.cells.some(isTotalLabel);
-  }
-
-  for (const row of table.rows) {
-    const result = isAnnotationRow(row) ? undefined : readRow(row);
-    if (!result) reading.skippedRows.push(row);
-    else if ('code' in result) reading.problems.push({ lineNumber: row.lineNumber, ...result });
+  for (const row of visitRows) {
+    const result = readRow(row);
+    if ('code' in result) reading.problems.push({ lineNumber: row.lineNumber, ...result });
     else reading.entries.push(...result);
   }
   return reading;

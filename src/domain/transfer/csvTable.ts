@@ -2,9 +2,10 @@ import { parse } from 'papaparse';
 
 import { parseDateParts } from './csvDates';
 import { unescapeFormula } from './csvFormulas';
+import { normalizeLayout } from './csvLayout';
 import { columnVocabulary } from './csvVocabulary';
 import { ImportError } from './ImportError';
-import { assertRecordCount } from './importLimits';
+import { assertColumnCount, assertRecordCount, MAX_COLUMN_COUNT } from './importLimits';
 
 export interface CsvRow {
   /** The line of the file on which the row starts, from 1. */
@@ -14,7 +15,7 @@ export interface CsvRow {
 
 export interface CsvTable {
   delimiter: string;
-  /** Rows above the header. */
+  /** Rows above the header, and further headers. */
   titleRows: CsvRow[];
   /** Empty strings when the file has no header. */
   columnNames: string[];
@@ -27,7 +28,6 @@ const DELIMITERS = [';', '\t', ', ', ',', '|'];
 const DELIMITER_DECLARATION = /^"?sep=(.)"?[;,\t]*(?=\n)/i;
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 50;
-const MAX_COLUMN_COUNT = 100;
 
 function cleanCell(cell: string): string {
   // papaparse keeps the quotes of `; "text"` and of Excel's text marker `="text"`.
@@ -45,7 +45,7 @@ export function countValues(cells: readonly string[]): number {
   return cells.filter(Boolean).length;
 }
 
-function isDataRow(cells: readonly string[]): boolean {
+export function isDataRow(cells: readonly string[]): boolean {
   return countValues(cells) >= 2 && cells.some((cell) => parseDateParts(cell));
 }
 
@@ -85,8 +85,7 @@ function parseRows(text: string, delimiter: string): CsvRow[] {
     newline: '\n',
     step({ data, errors }) {
       if (errors.length > 0) throw new ImportError('malformedQuotes', { position: lineNumber });
-      if (data.slice(MAX_COLUMN_COUNT).some(Boolean))
-        throw new ImportError('tooManyColumns', { limit: MAX_COLUMN_COUNT });
+      assertColumnCount(data.findLastIndex(Boolean) + 1);
       const cells = data.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
       if (cells.some(Boolean)) rows.push({ lineNumber, cells });
       assertRecordCount(rows.length - 1);
@@ -108,12 +107,12 @@ export function parseCsvTable(fileText: string): CsvTable {
   const headerIndex = findHeaderIndex(sample);
   const rows = allRows.slice(headerIndex + 1);
   if (rows.length === 0) throw new ImportError('noRows');
-  return {
+  return normalizeLayout({
     delimiter,
     titleRows: allRows.slice(0, Math.max(0, headerIndex)),
     columnNames:
       sample[headerIndex] ??
       Array.from({ length: Math.max(...sample.map((cells) => cells.length)) }, () => ''),
     rows,
-  };
+  });
 }

@@ -17,6 +17,7 @@ export interface RowProblem {
     | 'futureDate'
     | 'missingDestination'
     | 'missingProfile'
+    | 'attendanceCount'
     | 'textTooLong'
     | 'nameTooLong'
     | 'missingFare'

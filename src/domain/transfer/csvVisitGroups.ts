@@ -76,6 +76,7 @@ function matchByAttendee(
       .reverse(),
   );
   for (const isAmountCompared of [true, false]) {
+    if (unmatchedAttendees.size === 0) break;
     const getKey = (occasion: Occasion, profileId: string, amountCents: number | null) =>
       `${getAttendeeKey(occasion, profileId)} ${isAmountCompared ? amountCents : ''}`;
     const attendeesByKey = groupByKey(unmatchedAttendees, (attendee) =>

@@ -84,7 +84,7 @@ export const dataCsv = defineMessages({
       },
     },
     line: 'Line {{lineNumber}}',
-    skippedTitle: 'Titles and totals',
+    skippedTitle: 'Other rows',
     skippedHint: 'These rows are not visits and are left out.',
     problemsTitle: 'Will not be imported ({{problemCount, number}})',
     problemsHint: 'You can correct the file and import it again. Nothing is counted twice.',
@@ -96,6 +96,8 @@ export const dataCsv = defineMessages({
       futureDate: 'The date “{{value}}” is in the future.',
       missingDestination: 'The destination is missing.',
       missingProfile: 'The row names no person.',
+      attendanceCount:
+        'The columns for people use 1 for “was there”, so “{{value}}” is unclear. Use one row per visit.',
       textTooLong: '“{{value}}” is longer than {{limit}} characters.',
       nameTooLong: 'The name “{{value}}” is longer than {{limit}} characters.',
       malformed: '“{{value}}” is not an amount in euros.',
@@ -151,7 +153,7 @@ export const dataCsv = defineMessages({
     },
     mapping: {
       title: 'Spalten zuordnen',
-      hint: 'Prüfe, was in jeder Spalte steht. Datum und Ziel sind nötig, der Rest ist freiwillig.',
+      hint: 'Prüfe, was in jeder Spalte steht. Datum und Ziel sind nötig, der Rest ist optional.',
       incomplete: 'Wähle eine Spalte für das Datum und eine für das Ziel.',
       column: 'Spalte {{columnNumber}}',
       ignored: 'Nicht importiert: {{names}}',
@@ -193,7 +195,7 @@ export const dataCsv = defineMessages({
       },
     },
     line: 'Zeile {{lineNumber}}',
-    skippedTitle: 'Titel und Summen',
+    skippedTitle: 'Sonstige Zeilen',
     skippedHint: 'Diese Zeilen sind keine Besuche und werden ausgelassen.',
     problemsTitle: 'Wird nicht importiert ({{problemCount, number}})',
     problemsHint:
@@ -206,6 +208,8 @@ export const dataCsv = defineMessages({
       futureDate: 'Das Datum „{{value}}“ liegt in der Zukunft.',
       missingDestination: 'Das Ziel fehlt.',
       missingProfile: 'In der Zeile steht keine Person.',
+      attendanceCount:
+        'In den Personenspalten heißt 1 „war dabei“, daher ist „{{value}}“ unklar. Nimm eine Zeile pro Besuch.',
       textTooLong: '„{{value}}“ ist länger als {{limit}} Zeichen.',
       nameTooLong: 'Der Name „{{value}}“ ist länger als {{limit}} Zeichen.',
       malformed: '„{{value}}“ ist kein Betrag in Euro.',
