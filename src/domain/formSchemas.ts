@@ -7,19 +7,16 @@ import { parseAmountCents, type AmountErrorCode } from './money';
 export type FieldErrorCode =
   AmountErrorCode | 'required' | 'tooLong' | 'limit' | 'url' | 'dateOrder';
 
-function transformAmountText(text: string, context: z.RefinementCtx): number {
-  const result = parseAmountCents(text);
-  if (result.success) return result.amountCents;
-  context.addIssue({ code: 'custom', message: result.errorCode });
-  return z.NEVER;
-}
-
-export const amountFieldSchema = z.string().transform(transformAmountText);
-
 export const optionalAmountFieldSchema = z
   .string()
   .trim()
-  .transform((text, context) => (text === '' ? undefined : transformAmountText(text, context)));
+  .transform((text, context) => {
+    if (text === '') return undefined;
+    const result = parseAmountCents(text);
+    if (result.success) return result.amountCents;
+    context.addIssue({ code: 'custom', message: result.errorCode });
+    return z.NEVER;
+  });
 
 export const optionalLimitFieldSchema = z
   .string()
