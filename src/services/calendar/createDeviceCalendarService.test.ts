@@ -9,7 +9,6 @@ jest.mock('expo-calendar', () => ({
   requestCalendarPermissions: jest.fn(async () => ({ granted: true })),
   getCalendars: jest.fn(),
   getDefaultCalendarSync: jest.fn(),
-  listEvents: jest.fn(),
 }));
 
 const library = ExpoCalendar as unknown as Record<string, jest.Mock>;
@@ -33,7 +32,8 @@ const expectedDetails = {
 
 function createCalendar(overrides: object) {
   const createEvent = jest.fn(async () => ({ id: 'event-1' }));
-  return { allowsModifications: true, isVisible: true, createEvent, ...overrides };
+  const listEvents = jest.fn(async (): Promise<object[]> => []);
+  return { allowsModifications: true, isVisible: true, createEvent, listEvents, ...overrides };
 }
 
 const readOnlyCalendar = createCalendar({ allowsModifications: false, isPrimary: true });
@@ -41,13 +41,13 @@ const hiddenCalendar = createCalendar({ isVisible: false, isPrimary: true });
 const defaultCalendar = createCalendar({ isPrimary: false });
 const primaryCalendar = createCalendar({ isPrimary: true });
 const writableCalendars = [hiddenCalendar, defaultCalendar, primaryCalendar];
-const deviceEvent = { id: 'event-1', update: jest.fn(), delete: jest.fn() };
+const deviceEvent = { ...event, id: 'event-1', update: jest.fn(), delete: jest.fn() };
 
 beforeEach(() => {
   jest.clearAllMocks();
   library.getCalendars.mockResolvedValue([readOnlyCalendar, ...writableCalendars]);
   library.getDefaultCalendarSync.mockReturnValue(defaultCalendar);
-  library.listEvents.mockResolvedValue([{ id: 'unrelated' }, deviceEvent]);
+  primaryCalendar.listEvents.mockResolvedValue([{ id: 'unrelated' }, deviceEvent]);
 });
 
 test('checks and requests full access', async () => {
@@ -71,9 +71,9 @@ test('createEvent resolves with null without a writable calendar', async () => {
 
 test('updates the event found around its previous date', async () => {
   expect(await service.updateEvent(exportedEvent, event)).toBe(true);
-  expect(library.listEvents.mock.calls).toEqual([
-    [writableCalendars, new Date(2027, 0, 1), new Date(2027, 4, 1)],
-  ]);
+  for (const { listEvents } of writableCalendars)
+    expect(listEvents.mock.calls).toEqual([[new Date(2027, 0, 1), new Date(2027, 4, 1)]]);
+  expect(readOnlyCalendar.listEvents).not.toHaveBeenCalled();
   expect(deviceEvent.update.mock.calls).toEqual([[expectedDetails]]);
 });
 
@@ -82,8 +82,18 @@ test('deletes the event', async () => {
   expect(deviceEvent.delete.mock.calls).toEqual([[]]);
 });
 
+test('a renamed event is found, but not an unrelated event with the same id', async () => {
+  primaryCalendar.listEvents.mockResolvedValue([{ ...deviceEvent, title: 'Skiing' }]);
+  expect(await service.updateEvent(exportedEvent, event)).toBe(true);
+  primaryCalendar.listEvents.mockResolvedValue([
+    { ...deviceEvent, title: 'Dentist', location: '' },
+  ]);
+  await service.deleteEvent(exportedEvent);
+  expect(deviceEvent.delete).not.toHaveBeenCalled();
+});
+
 test('an event that no longer exists is neither updated nor an error', async () => {
-  library.listEvents.mockResolvedValue([{ id: 'unrelated' }]);
+  primaryCalendar.listEvents.mockResolvedValue([{ id: 'unrelated' }]);
   expect(await service.updateEvent(exportedEvent, event)).toBe(false);
   await expect(service.deleteEvent(exportedEvent)).resolves.toBeUndefined();
 });

@@ -3,7 +3,6 @@ import {
   getCalendarPermissions,
   getCalendars,
   getDefaultCalendarSync,
-  listEvents,
   requestCalendarPermissions,
   type ExpoCalendar,
   type ExpoCalendarEvent,
@@ -43,18 +42,26 @@ async function findTargetCalendar(): Promise<ExpoCalendar | undefined> {
 
 /**
  * `ExpoCalendarEvent.get` is unsuitable: iOS resolves an `eventIdentifier` although `id` is the
- * `calendarItemIdentifier`, and Android throws a TypeError for a deleted event.
+ * `calendarItemIdentifier`, and Android throws a TypeError for a deleted event. So is the top-level
+ * `listEvents`: its results lack the JavaScript prototype whose `update` serialises the arguments.
  */
 async function findEvent({
   calendarEventId,
-  event: { date },
+  event: { date, title, location },
 }: ExportedEvent): Promise<ExpoCalendarEvent | undefined> {
-  const events = await listEvents(
-    await listWritableCalendars(),
-    parseIsoDate(addCalendarDays(date, -SEARCH_RANGE_DAYS)),
-    parseIsoDate(addCalendarDays(date, SEARCH_RANGE_DAYS)),
+  const startDate = parseIsoDate(addCalendarDays(date, -SEARCH_RANGE_DAYS));
+  const endDate = parseIsoDate(addCalendarDays(date, SEARCH_RANGE_DAYS));
+  const eventLists = await Promise.all(
+    (await listWritableCalendars()).map((calendar) => calendar.listEvents(startDate, endDate)),
   );
-  return events.find(({ id }) => id === calendarEventId);
+  // Android ids are row numbers, so one restored from another phone can match an unrelated event.
+  return eventLists
+    .flat()
+    .find(
+      (candidate) =>
+        candidate.id === calendarEventId &&
+        (candidate.title === title || (location !== '' && candidate.location === location)),
+    );
 }
 
 /** Requests full access, because write-only access cannot update an event. */
