@@ -8,4 +8,6 @@ export interface OutgoingFile {
 export interface FileSharing {
   /** Resolves when the share sheet closes, which does not imply that the user shared the file. */
   shareFile(file: OutgoingFile): Promise<void>;
+  /** Deletes the cached copies of shared and picked files. Absent where no copies are made. */
+  deleteCachedFiles?(): void;
 }

@@ -1,13 +1,16 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import {
+  CACHE_DIRECTORY_NAMES,
+  createOutgoingFile,
+  deleteCacheDirectory,
+} from './cacheDirectories';
 import type { FileSharing } from './FileSharing';
 
 export function createDeviceFileSharing(): FileSharing {
   return {
     async shareFile({ fileName, mimeType, writeContent }) {
-      const file = new File(Paths.cache, fileName);
-      file.create({ overwrite: true });
+      const file = createOutgoingFile(fileName);
       const handle = file.open();
       try {
         await writeContent((chunk) => handle.writeBytes(chunk));
@@ -16,5 +19,6 @@ export function createDeviceFileSharing(): FileSharing {
       }
       await shareAsync(file.uri, { mimeType });
     },
+    deleteCachedFiles: () => CACHE_DIRECTORY_NAMES.forEach(deleteCacheDirectory),
   };
 }

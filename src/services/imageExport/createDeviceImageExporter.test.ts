@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform, type View } from 'react-native';
@@ -5,13 +6,6 @@ import { captureRef } from 'react-native-view-shot';
 
 import { createDeviceImageExporter } from './createDeviceImageExporter';
 
-const mockWrite = jest.fn();
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(directory: string, name: string) {
-    return { uri: `${directory}/${name}`, create: jest.fn(), write: mockWrite };
-  },
-}));
 jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(),
@@ -20,6 +14,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const request = { view: {} as View, widthPixels: 1080, heightPixels: 1920, fileName: 'card.png' };
+
+const imageFile = new File(Paths.cache, 'Outgoing/card.png');
 
 function setPermission(granted: boolean) {
   (requestPermissionsAsync as jest.Mock).mockResolvedValue({ granted });
@@ -42,8 +38,8 @@ test('saveImage requests write-only access and adds a PNG of 1080×1920 pixels w
     result: 'base64',
     ...expectedSize,
   });
-  expect(mockWrite).toHaveBeenCalledWith('cG5n', { encoding: 'base64' });
-  expect(Asset.create).toHaveBeenCalledWith('file:///cache/card.png');
+  expect(await imageFile.text()).toBe('png');
+  expect(Asset.create).toHaveBeenCalledWith(imageFile.uri);
 });
 
 test('saveImage captures nothing when the permission is denied', async () => {
@@ -54,6 +50,6 @@ test('saveImage captures nothing when the permission is denied', async () => {
 
 test('shareImage passes a file URI to the share sheet without requesting a permission', async () => {
   await createDeviceImageExporter().shareImage(request);
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/card.png', { mimeType: 'image/png' });
+  expect(shareAsync).toHaveBeenCalledWith(imageFile.uri, { mimeType: 'image/png' });
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -1,9 +1,9 @@
-import { File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { createOutgoingFile } from '../files/cacheDirectories';
 import type { ImageExporter, ImageRequest } from './ImageExporter';
 
 /** Resolves with a `file:` URI that ends in `fileName`. */
@@ -21,8 +21,7 @@ async function captureToFile({
     width: widthPixels / pixelsPerUnit,
     height: heightPixels / pixelsPerUnit,
   });
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = createOutgoingFile(fileName);
   file.write(base64, { encoding: 'base64' });
   return file.uri;
 }

@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+
 import { MAX_PHOTO_BYTES } from '../../domain/inputLimits';
 import { createDevicePhotoPicker } from './createDevicePhotoPicker';
 
@@ -70,6 +72,14 @@ test('rejects and releases the native objects when no quality fits', async () =>
   await expect(picker.pickPhoto('library')).rejects.toThrow('lowest quality');
   expect(image.release).toHaveBeenCalled();
   expect(context.release).toHaveBeenCalled();
+});
+
+test('deletes the cached original and the re-encoded files', async () => {
+  mockImage();
+  new File(Paths.cache, 'ImagePicker/original.heic').create({ intermediates: true });
+  new File(Paths.cache, 'ImageManipulator/resized.jpg').create({ intermediates: true });
+  await picker.pickPhoto('library');
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 test('opens the camera only with its permission', async () => {

@@ -7,6 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
+import { deleteCacheDirectory } from '../files/cacheDirectories';
 import { encodeJpeg } from './encodeJpeg';
 import type { PhotoPicker, PhotoPickResult } from './PhotoPicker';
 
@@ -15,9 +16,14 @@ const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 
 
 async function encodeResult(result: ImagePickerResult | null): Promise<PhotoPickResult> {
   const asset = result?.assets?.[0];
-  return asset
-    ? { status: 'picked', jpegBytes: await encodeJpeg(asset.uri) }
-    : { status: 'cancelled' };
+  if (!asset) return { status: 'cancelled' };
+  try {
+    return { status: 'picked', jpegBytes: await encodeJpeg(asset.uri) };
+  } finally {
+    // The picker's copy has the original size and can contain GPS tags.
+    deleteCacheDirectory('ImagePicker');
+    deleteCacheDirectory('ImageManipulator');
+  }
 }
 
 export function createDevicePhotoPicker(): PhotoPicker {
