@@ -32,6 +32,7 @@ test('exchanges local calendar dates with the native picker', () => {
     mode: 'date',
     value: new Date(2027, 0, 5),
     maximumDate: new Date(2027, 0, 7),
+    ...(isDialog && { onDismiss: onClose, onError: onClose }),
   });
 
   options.onValueChange({}, new Date(2027, 0, 3, 0, 30));

@@ -24,6 +24,8 @@ function AndroidDatePicker(props: DatePickerProps) {
         props.onClose();
       },
       onDismiss: props.onClose,
+      // While this component stays mounted, the field cannot open another dialog.
+      onError: props.onClose,
     }),
   );
   useEffect(() => openDialog(), []);

@@ -1,6 +1,6 @@
 import { Camera, CircleLayer, Images, MapView, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature, Position } from 'geojson';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -28,6 +28,8 @@ const STYLE_URLS = {
   dark: 'mapbox://styles/mapbox/dark-v11',
 };
 const TEXT_FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
+/** On Android, @rnmapbox/maps 10.3 never calls `onMapLoadingError`. */
+const STYLE_LOAD_TIMEOUT_MS = 20_000;
 
 function renderLayer(layer: MapLayer) {
   const { id, filter } = layer;
@@ -71,6 +73,13 @@ export function MapboxMapView({
     [camera],
   );
 
+  const handleLoadError = () => !isStyleLoadedRef.current && onLoadError();
+  const handleTimeout = useEffectEvent(handleLoadError);
+  useEffect(() => {
+    const timer = setTimeout(() => handleTimeout(), STYLE_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function handleSourcePress({ features }: { features: Feature[] }) {
     const cluster = findCluster(features);
     if (!cluster) return onPressPins?.(listPinIds(features));
@@ -102,7 +111,7 @@ export function MapboxMapView({
         isStyleLoadedRef.current = true;
       }}
       // A single missing tile raises this event too, and leaves the map usable.
-      onMapLoadingError={() => !isStyleLoadedRef.current && onLoadError()}
+      onMapLoadingError={handleLoadError}
     >
       <Camera
         ref={cameraRef}

@@ -165,3 +165,18 @@ test('a loading error is reported only until the style has loaded', async () => 
   getProps('MapView').onMapLoadingError();
   expect(props.onLoadError).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'after 20 s with isStyleLoaded %s, onLoadError has %i calls',
+  async (isStyleLoaded, expectedCount) => {
+    jest.useFakeTimers();
+    await renderMap();
+    if (isStyleLoaded) getProps('MapView').onDidFinishLoadingStyle();
+    jest.advanceTimersByTime(20_000);
+    jest.useRealTimers();
+    expect(props.onLoadError).toHaveBeenCalledTimes(expectedCount);
+  },
+);
