@@ -44,6 +44,7 @@ const config: ExpoConfig = {
     },
     // Declared by libraries or the template, for features that the app does not use.
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],

@@ -7,6 +7,8 @@ import { runExpo } from './runExpo';
 const OUTPUT_DIRECTORY = 'dist';
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/(dev|test|bench|scripts)\/|\/node_modules\/(maplibre-gl|idb-keyval|react-native-web)\//;
+/** With a global `Buffer`, `@exodus/bytes` assumes a complete `TextDecoder`; Expo's is UTF-8-only. */
+const GLOBAL_BUFFER_PATTERN = /\b(global|globalThis|window|self)\.Buffer\s*(\|\||\?\?)?=(?!=)/;
 
 /** Exports the production entry point for both platforms and checks what the bundles contain. */
 export function checkBundles(): void {
@@ -26,7 +28,10 @@ export function checkBundles(): void {
     const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.map'));
     assert(sourceMapName, `${bundleDirectory} contains no source map`);
     const sourceMapPath = path.join(bundleDirectory, sourceMapName);
-    const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+    const { sources, sourcesContent } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
+      sources: string[];
+      sourcesContent: (string | null)[];
+    };
 
     assert(sources.includes('/src/App.tsx'), `${platform} bundle must contain /src/App.tsx`);
     const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
@@ -35,6 +40,10 @@ export function checkBundles(): void {
       0,
       `${platform} bundle contains development code: ${developmentSources.join(', ')}`,
     );
+    const polyfillIndex = sourcesContent.findIndex((code) =>
+      GLOBAL_BUFFER_PATTERN.test(code ?? ''),
+    );
+    assert.equal(polyfillIndex, -1, `${sources[polyfillIndex]} installs a global Buffer`);
     const { size } = statSync(sourceMapPath.replace(/\.map$/, ''));
     console.log(`${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(1)} MB`);
   }
