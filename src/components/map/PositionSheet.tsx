@@ -12,6 +12,9 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { MapSurface } from './MapSurface';
 
+/** The title, the instruction and the button need this much of the window. */
+const RESERVED_HEIGHT = 340;
+
 interface PositionSheetProps {
   initialPosition: Coordinates | null;
   category: Category;
@@ -48,7 +51,7 @@ export function PositionSheet({
       // In the footer, the map does not compete with the sheet's scroll view for gestures.
       footer={
         <>
-          <View style={[styles.map, { height: height / 2 }]}>
+          <View style={[styles.map, { height: Math.min(height / 2, height - RESERVED_HEIGHT) }]}>
             <MapSurface
               pins={pins}
               initialCamera={

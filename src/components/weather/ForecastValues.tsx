@@ -39,7 +39,7 @@ function Measurement({ label, value, unit, testID }: MeasurementProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <Column fill gap="none" accessible>
+    <Column gap="none" accessible style={styles.measurement}>
       <Text variant="figure" testID={testID}>
         {value === null ? t('common.notApplicable') : `${formatNumber(value)}\u00a0${unit}`}
       </Text>
@@ -68,7 +68,7 @@ export function ForecastValues({ forecast, isValleyStation }: ForecastValuesProp
       <Text variant="captionStrong">
         {isValleyStation ? t('weather.atValleyStation', { conditionText }) : conditionText}
       </Text>
-      <Row>
+      <Row wrap>
         <IconTile
           name={CONDITION_ICONS[condition]}
           size={48}
@@ -100,6 +100,7 @@ export function ForecastValues({ forecast, isValleyStation }: ForecastValuesProp
 }
 
 const styles = StyleSheet.create({
+  measurement: { flexGrow: 1 },
   // The margins offset the padding of the link's touch target.
   source: { marginTop: -spacing.xxs, marginBottom: -spacing.sm },
   time: { marginRight: spacing.xs },
