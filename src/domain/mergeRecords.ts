@@ -1,6 +1,7 @@
 import { stringify } from 'safe-stable-stringify';
 
 import { compareStrings } from './ordering';
+import { DEFAULT_UPDATED_AT } from './recordChanges';
 import { getRecordKey, isTombstone, type StoredRecord } from './records';
 
 export interface MergeResult {
@@ -14,12 +15,14 @@ export interface MergeResult {
 
 /**
  * Total order over the versions of one record; positive when `left` wins. The newer `updatedAt`
- * wins, then a tombstone, then the greater canonical JSON.
+ * wins, then a tombstone, then the greater canonical JSON. A tombstone with `DEFAULT_UPDATED_AT`
+ * loses to every live version.
  */
 export function compareVersions(left: StoredRecord, right: StoredRecord): number {
+  const tombstoneRank = left.updatedAt === DEFAULT_UPDATED_AT ? -1 : 1;
   return (
     left.updatedAt - right.updatedAt ||
-    Number(isTombstone(left)) - Number(isTombstone(right)) ||
+    tombstoneRank * (Number(isTombstone(left)) - Number(isTombstone(right))) ||
     compareStrings(stringify(left), stringify(right))
   );
 }

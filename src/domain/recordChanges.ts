@@ -17,7 +17,7 @@ export interface RecordTransition {
   next: StoredRecord;
 }
 
-const DEFAULT_UPDATED_AT = 0;
+export const DEFAULT_UPDATED_AT = 0;
 
 export function createSaveChange(record: Unstamped): RecordChange {
   return { record };

@@ -6,9 +6,12 @@ import {
 } from '../../../test/helpers/sync/createTestDevice';
 import { createMemoryAccount, listServerRecords } from '../../../test/helpers/sync/memoryAccount';
 import { createFailingCaller, startDelayedSync } from '../../../test/helpers/sync/networkFaults';
+import { createDefaultChange, createDeleteChange } from '../../domain/recordChanges';
+import { createSeason, getPassYearRange } from '../../domain/seasons';
 import { defineDeviceValue } from '../device/defineDeviceValue';
 import { selectSettings, updateSettings } from '../device/settings';
 import { selectProUnlocked } from '../pro/proState';
+import { commitChanges } from '../records/recordThunks';
 import { selectAccountState, selectIsSignedIn } from './accountState';
 import { deleteAccount } from './accountThunks';
 import { deleteLocalData, endSession, hasForeignRecords } from './sessionThunks';
@@ -107,14 +110,49 @@ test('fault case 16: a late response and the queue of one account do not reach t
   expect(await listServerRecords(otherAccount)).toEqual([]);
 });
 
+test.each(['another account', 'no account'])(
+  'tombstones from %s delete no record of the account, and reach it for unused ids',
+  async (origin) => {
+    const season = createSeason(getPassYearRange('2027-01-07'), []);
+    const account = createMemoryAccount();
+    const accountDevice = await createSyncedDevice(account);
+    await accountDevice.store.dispatch(commitChanges([createDefaultChange(season)]));
+    await accountDevice.runSync();
+    const expectedRecords = {
+      ...accountDevice.getRecords(),
+      'trip:deleted': expect.objectContaining({ isDeleted: true }),
+    };
+
+    const device = await createTestDevice();
+    await device.store.dispatch(
+      commitChanges([
+        createDeleteChange(season),
+        createDeleteChange({ kind: 'trip', id: 'deleted' }),
+      ]),
+    );
+    if (origin === 'another account') {
+      await device.signIn(createMemoryAccount());
+      await device.runSync();
+      await device.store.dispatch(endSession());
+    }
+    await device.signIn(account);
+    for (const syncingDevice of [device, accountDevice]) {
+      await syncingDevice.runSync();
+      expect(syncingDevice.getRecords()).toEqual(expectedRecords);
+    }
+  },
+);
+
 test('edits made while signed out reach the same account at the next sign-in', async () => {
   const { account, device } = await createHousehold();
   await device.store.dispatch(endSession());
+  await device.deleteVisit(device.listVisits()[0]!.id);
   await device.saveVisit();
+  const expectedRecords = device.getRecords();
   await device.signIn(account);
-  expect(device.getState().records.pendingCount).toBe(1);
+  expect(device.getState().records.pendingCount).toBe(2);
   await device.runSync();
-  expect(indexRecords(await listServerRecords(account))).toEqual(device.getRecords());
+  expect(indexRecords(await listServerRecords(account))).toEqual(expectedRecords);
 });
 
 test('synced records count as foreign when the account value is unreadable', async () => {

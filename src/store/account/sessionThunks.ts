@@ -4,7 +4,7 @@ import { clearDeviceValues } from '../device/defineDeviceValue';
 import { selectProState, updateProState } from '../pro/proState';
 import { clearRecords } from '../records/recordThunks';
 import type { AppThunk } from '../storeTypes';
-import { enqueueAllRecords } from '../sync/syncQueue';
+import { demoteTombstones, enqueueAllRecords } from '../sync/syncQueue';
 import { syncStatusReset } from '../sync/syncSlice';
 import {
   INITIAL_SYNC_POSITION,
@@ -31,7 +31,11 @@ export function hasForeignRecords(uid: string): AppThunk<boolean> {
 export function startSession(user: AuthUser): AppThunk {
   return async (dispatch, getState) => {
     const isNewOwner = selectAccountState(getState()).ownerUid !== user.uid;
-    if (isNewOwner) await dispatch(enqueueAllRecords());
+    if (isNewOwner) {
+      await dispatch(enqueueAllRecords());
+      // The account may hold live records with the same ids, such as `season-2026`.
+      await dispatch(demoteTombstones());
+    }
     dispatch(syncStatusReset());
     await dispatch(
       updateAccountState({

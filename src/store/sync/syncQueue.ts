@@ -1,5 +1,6 @@
 import { mergeRecords } from '../../domain/mergeRecords';
-import { getRecordKey, type StoredRecord } from '../../domain/records';
+import { DEFAULT_UPDATED_AT } from '../../domain/recordChanges';
+import { getRecordKey, isTombstone, type StoredRecord } from '../../domain/records';
 import { storedRecordSchema } from '../../domain/recordSchemas';
 import { CallableError } from '../../domain/server/CallableError';
 import type { RecordRepository } from '../../services/storage/recordRepository';
@@ -12,6 +13,19 @@ export function enqueueAllRecords() {
       .listRecords()
       .filter((record) => !repository.getPendingKeys().has(getRecordKey(record)))
       .map((record) => ({ record, isPending: true })),
+  );
+}
+
+/** A demoted tombstone still hides a bundled item or aliases a merged profile, but deletes no record. */
+export function demoteTombstones() {
+  return writeEntries((_state, repository) =>
+    repository
+      .listRecords()
+      .filter(isTombstone)
+      .map((tombstone) => ({
+        record: { ...tombstone, updatedAt: DEFAULT_UPDATED_AT },
+        isPending: true,
+      })),
   );
 }
 
