@@ -45,6 +45,18 @@ test.each(ACCOUNT_REQUESTS)('%s refuses a signed-out client', async (name, reque
   });
 });
 
+test.each(ACCOUNT_REQUESTS)(
+  '%s refuses uid, role and proUnlocked in the request, and writes nothing',
+  async (name, request) => {
+    const client = await createSignedInClient();
+    for (const field of [{ uid: 'other' }, { role: 'admin' }, { proUnlocked: true }] as object[])
+      await expect(callFunction(client, name, { ...request, ...field })).rejects.toMatchObject({
+        reason: 'invalidRequest',
+      });
+    for (const uid of [client.uid, 'other']) expect(await listAccountPaths(uid)).toEqual([]);
+  },
+);
+
 test("a user neither reads nor changes another user's documents with the same ids", async () => {
   const { client: owner } = await createProAccount();
   const otherClient = await createSignedInClient();

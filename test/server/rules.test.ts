@@ -63,8 +63,14 @@ describe.each(['owner', 'other', 'anonymous'])('%s', (user) => {
 
     test('create, update and delete are denied', async () => {
       await assertFails(database.doc(path).set({ proUnlocked: true }));
-      await assertFails(database.doc(path).update({ role: 'admin' }));
-      await assertFails(database.doc(path).delete());
+      await environment.withSecurityRulesDisabled(async (serverContext) => {
+        const storedDocument = serverContext.firestore().doc(path);
+        await storedDocument.set({ uid: 'owner', proUnlocked: false });
+        await assertFails(database.doc(path).update({ proUnlocked: true }));
+        await assertFails(database.doc(path).update({ role: 'admin' }));
+        await assertFails(database.doc(path).delete());
+        await storedDocument.delete();
+      });
     });
   });
 
