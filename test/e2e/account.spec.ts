@@ -1,3 +1,6 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
 import {
   createCredentials,
   openAppWithEmulators,
@@ -7,6 +10,13 @@ import {
 } from './support/account';
 import { expect, openApp, test } from './support/fixtures';
 import { logVisit } from './support/visits';
+
+async function expectNoSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
+    [],
+  );
+}
 
 test('refusals appear inline, a failed sync retries, and the data outlives its account', async ({
   page,
@@ -20,13 +30,21 @@ test('refusals appear inline, a failed sync retries, and the data outlives its a
   await submitCredentials(page, 'signUp', credentials);
   await expect(notice).toContainText('cannot be reached');
   await setConnected(page, true);
+  await expectNoSeriousViolations(page);
 
   await page.route('**/syncPush', (route) => route.abort());
   await page.getByTestId('account-submit').click();
   await expect(page.getByTestId('sync-status')).toContainText('the app keeps trying');
   await page.unroute('**/syncPush');
   await waitUntilSynced(page);
+  await expectNoSeriousViolations(page);
+
+  await setConnected(page, false);
+  await expect(page.getByTestId('sync-status')).toContainText('Offline');
+  // The network returns while the device still reports offline.
+  await page.context().setOffline(false);
   await Promise.all([page.waitForRequest('**/syncPull'), page.getByTestId('sync-now').click()]);
+  await waitUntilSynced(page);
 
   await page.getByTestId('account-sign-out').click();
   await page.getByRole('button', { name: 'Sign out and keep data' }).click();

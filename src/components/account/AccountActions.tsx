@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { CallableError } from '../../domain/server/CallableError';
 import { useLocalDataRemoval } from '../../hooks/account/useLocalDataRemoval';
@@ -16,6 +17,7 @@ import { Section } from '../ui/Section';
 
 export function AccountActions({ email, session }: { email: string; session: SyncSession }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { requestChoice, showToast } = useFeedback();
   const { getUnsyncedWarning, removeLocalData } = useLocalDataRemoval();
@@ -73,7 +75,9 @@ export function AccountActions({ email, session }: { email: string; session: Syn
           icon="trash-outline"
           isDestructive
           title={t('account.deletion.action')}
-          trailing={isDeleting ? <ActivityIndicator aria-hidden /> : undefined}
+          trailing={
+            isDeleting ? <ActivityIndicator color={colors.textMuted} aria-hidden /> : undefined
+          }
           onPress={confirmDeletion}
           testID="account-delete"
         />

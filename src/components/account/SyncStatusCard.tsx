@@ -49,7 +49,8 @@ export function SyncStatusCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const requestSync = useSyncRequest();
-  const { phase, title, lastSyncText, pendingText, failureText, progress } = useSyncSummary();
+  const { phase, title, lastSyncText, pendingText, failureText, isOffline, progress } =
+    useSyncSummary();
   return (
     <Card testID="sync-status">
       <Column gap="md">
@@ -77,20 +78,23 @@ export function SyncStatusCard() {
             </Text>
           </Column>
         )}
-        {failureText !== undefined && <Banner tone="warning" message={failureText} />}
+        {failureText !== undefined &&
+          (isOffline ? (
+            <Text variant="caption" color="textMuted">
+              {failureText}
+            </Text>
+          ) : (
+            <Banner tone="warning" message={failureText} />
+          ))}
         <ServerNotices />
-        {phase === 'offline' ? (
-          <Banner message={t('account.offlineMessage')} />
-        ) : (
-          <Button
-            variant="secondary"
-            icon="sync-outline"
-            label={t('account.syncNow')}
-            isLoading={phase === 'running'}
-            onPress={() => requestSync()}
-            testID="sync-now"
-          />
-        )}
+        <Button
+          variant="secondary"
+          icon="sync-outline"
+          label={t('account.syncNow')}
+          isLoading={phase === 'running'}
+          onPress={() => requestSync()}
+          testID="sync-now"
+        />
       </Column>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import type { AppThunk } from '../../store/storeTypes';
@@ -14,8 +14,8 @@ import { PHOTO_URI_QUERY_KEY } from '../usePhotoUri';
 
 /** Outlasts the screen transition and the animation of the new total. */
 const CHANGE_DEBOUNCE_MS = 1_500;
-/** Applies while another device has yet to upload a referenced photo. */
-const PHOTO_POLL_INTERVAL_MS = 60_000;
+/** The server sends no notifications, so the open app polls for the changes of other devices. */
+const POLL_INTERVAL_MS = 60_000;
 
 /** Returns a function that starts a sync task unless it is running. */
 export function useSyncRequest(): (name?: SyncTaskName) => void {
@@ -31,14 +31,14 @@ interface SyncTaskOptions {
   name: SyncTaskName;
   task: AppThunk;
   isEnabled?: boolean;
-  pollIntervalMs?: number | false;
+  pollIntervalMs?: number;
   onSuccess?: () => void;
 }
 
 /** Runs `task` on mount, on reconnect and, with backoff, after a failure; never twice at once. */
 function useSyncTask(
   session: SyncSession,
-  { name, task, isEnabled = true, pollIntervalMs = false, onSuccess }: SyncTaskOptions,
+  { name, task, isEnabled = true, pollIntervalMs, onSuccess }: SyncTaskOptions,
 ): boolean {
   const dispatch = useAppDispatch();
   const failureCount = useAppSelector((state) => state.sync.tasks[name].failureCount);
@@ -50,6 +50,9 @@ function useSyncTask(
       return isSuccess;
     },
     enabled: isEnabled,
+    // The reported connection state can be wrong, so it never prevents an attempt.
+    networkMode: 'always',
+    refetchOnReconnect: true,
     // Unlike a retry delay, an interval leaves the query idle, so a request can start it earlier.
     retry: false,
     refetchInterval: failureCount > 0 ? getRetryDelayMs(failureCount) : pollIntervalMs,
@@ -82,7 +85,6 @@ function usePendingChangeEffect(onChange: () => void): void {
 export function useSyncScheduler(session: SyncSession): void {
   const queryClient = useQueryClient();
   const requestSync = useSyncRequest();
-  const hasUnavailablePhotos = useAppSelector((state) => state.sync.unavailablePhotoIds.length > 0);
   const hasReceipt = useAppSelector(selectUnverifiedReceipt) !== null;
 
   function invalidatePhoto(photoId: string): void {
@@ -93,7 +95,7 @@ export function useSyncScheduler(session: SyncSession): void {
   const areRecordsSynced = useSyncTask(session, {
     name: 'records',
     task: exchangeRecords(session),
-    pollIntervalMs: hasUnavailablePhotos && PHOTO_POLL_INTERVAL_MS,
+    pollIntervalMs: POLL_INTERVAL_MS,
     onSuccess: () => requestSync('photos'),
   });
   useSyncTask(session, {
@@ -104,4 +106,6 @@ export function useSyncScheduler(session: SyncSession): void {
   useSyncTask(session, { name: 'receipt', task: submitReceipt(session), isEnabled: hasReceipt });
   usePendingChangeEffect(requestSync);
   useForegroundEffect(requestSync);
+  // The result of this attempt confirms or refutes a reported loss of connection.
+  useEffect(() => onlineManager.subscribe(() => requestSync()), [requestSync]);
 }

@@ -17,11 +17,12 @@ export function useSyncSummary() {
   const unsyncedCount = useAppSelector(selectUnsyncedCount);
   const { records, photos } = useAppSelector((state) => state.sync.tasks);
   const failure = records.failure ?? photos.failure;
+  // The reported state alone can be wrong, so it only explains a failed request.
+  const isOffline = !isOnline && (failure === 'unreachable' || failure === 'timeout');
 
   function getPhase(): SyncPhase {
-    if (!isOnline) return 'offline';
     if (records.isRunning || photos.isRunning) return 'running';
-    if (failure) return 'failed';
+    if (failure) return isOffline ? 'offline' : 'failed';
     return unsyncedCount > 0 || lastSyncAt === null ? 'pending' : 'synced';
   }
 
@@ -44,7 +45,8 @@ export function useSyncSummary() {
     phase,
     title: t(`account.phase.${phase}`),
     progress: getProgress(),
-    failureText: failure && isOnline ? t(`account.failure.${failure}`) : undefined,
+    isOffline,
+    failureText: failure ? t(`account.failure.${isOffline ? 'offline' : failure}`) : undefined,
     pendingText:
       unsyncedCount > 0 ? t('account.pendingCount', { count: unsyncedCount }) : undefined,
     lastSyncText:

@@ -64,13 +64,13 @@ export const account = defineMessages({
     pendingCount_one: '{{count}} change waiting',
     pendingCount_other: '{{count, number}} changes waiting',
     syncNow: 'Sync now',
-    offlineMessage: 'Everything is saved on this device and syncs once you are back online.',
     progress: {
       records: '{{completedCount, number}} of {{totalCount, number}} entries',
       photos: 'Photos: {{completedCount, number}} of {{totalCount, number}}',
       unbounded: '{{completedCount, number}} entries so far',
     },
     failure: {
+      offline: 'Everything is saved on this device and syncs once you are back online.',
       unreachable:
         'The server cannot be reached. Your changes are safe here, and the app keeps trying.',
       timeout:
@@ -195,14 +195,14 @@ export const account = defineMessages({
     pendingCount_one: '{{count}} Änderung wartet',
     pendingCount_other: '{{count, number}} Änderungen warten',
     syncNow: 'Jetzt synchronisieren',
-    offlineMessage:
-      'Alles ist auf diesem Gerät gespeichert und wird synchronisiert, sobald du wieder online bist.',
     progress: {
       records: '{{completedCount, number}} von {{totalCount, number}} Einträgen',
       photos: 'Fotos: {{completedCount, number}} von {{totalCount, number}}',
       unbounded: 'Bisher {{completedCount, number}} Einträge',
     },
     failure: {
+      offline:
+        'Alles ist auf diesem Gerät gespeichert und wird synchronisiert, sobald du wieder online bist.',
       unreachable:
         'Der Server ist nicht erreichbar. Deine Änderungen sind hier gespeichert, und die App probiert es weiter.',
       timeout:

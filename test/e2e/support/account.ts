@@ -8,7 +8,6 @@ import { setOnlineState } from './onlineState';
 export async function openAppWithEmulators(
   ...[page, path, parameters]: Parameters<typeof openApp>
 ) {
-  await setOnlineState(page, true);
   await openApp(page, path, { ...parameters, emulatorHost: LOOPBACK_HOST });
 }
 
