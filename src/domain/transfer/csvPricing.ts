@@ -5,7 +5,7 @@ import { findDefaultProduct, type ProductOption } from '../productOptions';
 import type { Profile, Season } from '../records';
 import type { CsvImportContext, ResolvedEntry } from './csvTypes';
 
-export interface PricingInput {
+interface PricingInput {
   entry: ResolvedEntry;
   season: Season;
   destination: Destination;
