@@ -115,6 +115,14 @@ beforeEach(async () => {
 
 afterEach(() => expect(consoleError).not.toHaveBeenCalled());
 
+test('the app starts without Node globals, and the entry point supplies getRandomValues', async () => {
+  await launchApp();
+  expect(globalThis.Buffer).toBeUndefined();
+  expect(Intl.PluralRules).toBeUndefined();
+  expect(Array.prototype.toSorted).toBeUndefined();
+  expect(Object.keys(crypto)).toEqual(['getRandomValues']);
+});
+
 test('a visit with a photo survives a restart, is exported as CSV and returns from a backup', async () => {
   await completeOnboarding();
   await pressControl('home-add-visit');
