@@ -51,7 +51,7 @@ export function startSession(user: AuthUser): AppThunk {
 }
 
 function finishClearing(): AppThunk {
-  return async (dispatch, getState, { repository, services: { photoStorage } }) => {
+  return async (dispatch, getState, { repository, services: { photoStorage, fileSharing } }) => {
     if (!selectAccountState(getState()).isClearPending) return;
     // Records mean that clearing never took effect, or that the user has entered new data since.
     if (repository.listRecords().length > 0)
@@ -62,6 +62,7 @@ function finishClearing(): AppThunk {
     await dispatch(updateProState({ freeProfileId: null }));
     for (const photoId of await photoStorage.listPhotoIds())
       await photoStorage.removePhoto(photoId);
+    fileSharing.deleteCachedFiles?.();
     await dispatch(
       updateAccountState({ ...INITIAL_SYNC_POSITION, ownerUid: null, isClearPending: false }),
     );
