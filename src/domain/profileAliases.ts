@@ -1,5 +1,5 @@
 import { compareStrings } from './ordering';
-import { isTombstone, type Profile, type RecordTable } from './records';
+import { isTombstone, type Profile, type RecordTable, type Visit } from './records';
 
 /** Maps the id of every live or merged profile to a live profile id. Deleted profiles are absent. */
 export type ProfileAliases = Readonly<Record<string, string>>;
@@ -39,4 +39,20 @@ export function resolveProfileReferences<Item extends { profileId: string }>(
       itemsByProfileId.set(profileId, { ...item, profileId });
   }
   return [...itemsByProfileId.values()];
+}
+
+/**
+ * Screens omit attendees whose profile has not reached this device yet. Adds those of `previous`
+ * to `next`, so that editing the visit meanwhile does not remove them.
+ */
+export function retainUnknownAttendees(
+  next: Visit,
+  previous: Visit,
+  table: RecordTable<Profile>,
+): Visit {
+  const unknownAttendees = previous.attendees.filter(
+    ({ profileId }) =>
+      !table[profileId] && !next.attendees.some((attendee) => attendee.profileId === profileId),
+  );
+  return { ...next, attendees: [...next.attendees, ...unknownAttendees] };
 }

@@ -55,3 +55,7 @@ export function listReferencedPhotoIds(record: StoredRecord): string[] {
   if (record.kind === 'seasonCard') return record.photoIds;
   return record.kind === 'visit' && record.photoId ? [record.photoId] : [];
 }
+
+export function isLiveVisit(record: StoredRecord | undefined): record is Visit {
+  return isLiveRecord(record) && record.kind === 'visit';
+}

@@ -6,6 +6,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '../components/ui/IconButton';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { sizes } from '../config/tokens';
@@ -35,7 +36,19 @@ function SegmentHeader({
   const title = t(`common.tabs.${tabName}`);
   return (
     <View>
-      <ScreenHeader isTabRoot title={title} />
+      <ScreenHeader
+        isTabRoot
+        title={title}
+        actions={
+          tabName === 'Visits' && (
+            <IconButton
+              icon="add"
+              label={t('home.addVisit')}
+              onPress={() => navigation.navigate('VisitCreate')}
+            />
+          )
+        }
+      />
       <View style={{ paddingHorizontal: sizes.screenMargin }}>
         <SegmentedControl
           label={title}

@@ -1,24 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
+import { listSeriousViolations } from './support/accessibility';
 import { expect, openApp, test } from './support/fixtures';
 import { SCREEN_PATHS } from './support/screenPaths';
-
-async function listSeriousViolations(page: Page) {
-  // Sections that a screen defers past its first frame have rendered once the page is idle.
-  await page.evaluate(
-    () =>
-      new Promise((resolve) =>
-        requestAnimationFrame(() =>
-          requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 5_000 })),
-        ),
-      ),
-  );
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
-}
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -33,4 +15,11 @@ test('axe reports no serious or critical finding on any screen', async ({ page }
     await page.getByRole('heading').first().waitFor();
     expect.soft(await listSeriousViolations(page), path).toEqual([]);
   }
+});
+
+test('inactive tabs hold nothing that can take focus', async ({ page }) => {
+  await openApp(page, '/', { scenario: 'demo', mode: 'dark' });
+  await page.getByTestId('tab-Visits').click();
+  await expect(page.getByTestId('home-add-visit')).toBeHidden();
+  expect(await listSeriousViolations(page)).toEqual([]);
 });

@@ -11,7 +11,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { saveBonus } from '../../store/discounts/discountThunks';
 import { DestinationPicker } from '../destinations/DestinationPicker';
 import { FormTextField } from '../forms/FormTextField';
@@ -61,7 +60,6 @@ export function BonusForm({ season, bonus, onSaved }: BonusFormProps) {
     }),
   );
   const closePicker = () => setIsPickerOpen(false);
-  useHardwareBack(isPickerOpen ? closePicker : undefined);
   function selectDestination(id: string) {
     setDestinationId(id);
     closePicker();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ export function ScreenHeader({ title, isTabRoot, actions, onBack }: ScreenHeader
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  useHardwareBack(onBack);
   return (
     <Row style={[styles.header, !isTabRoot && styles.divider, { marginTop: insets.top }]}>
       {!isTabRoot && (

@@ -35,8 +35,15 @@ export function Toast({ request, onDismiss }: { request: ToastRequest; onDismiss
       ? { top: insets.top + sizes.tabBar + spacing.xs }
       : { bottom: insets.bottom + sizes.tabBar + spacing.xxl };
   return (
-    <Row role="status" style={[styles.toast, position]} testID="toast">
-      <Row fill style={styles.message}>
+    <Row
+      wrap
+      gap="none"
+      justify="flex-end"
+      role="status"
+      style={[styles.toast, position]}
+      testID="toast"
+    >
+      <Row style={styles.message}>
         <Icon
           name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
           size={20}
@@ -75,7 +82,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
   },
-  message: { paddingVertical: spacing.sm, pointerEvents: 'none' },
+  // With large text, the action wraps below the message.
+  message: {
+    flexGrow: 1,
+    flexBasis: 170,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+    pointerEvents: 'none',
+  },
   text: { flex: 1 },
   action: { justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },

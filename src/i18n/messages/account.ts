@@ -121,7 +121,7 @@ export const account = defineMessages({
     },
     deleteData: {
       action: 'Delete all data',
-      hint: 'On this device only',
+      hint: 'On this device only. Calendar entries stay.',
       title: 'Delete all data on this device?',
       signedInMessage:
         'All profiles, visits, trips and photos are removed from this device, and you are signed out. The copy in your account stays.',
@@ -258,7 +258,7 @@ export const account = defineMessages({
     },
     deleteData: {
       action: 'Alle Daten löschen',
-      hint: 'Nur auf diesem Gerät',
+      hint: 'Nur auf diesem Gerät. Kalendereinträge bleiben.',
       title: 'Alle Daten auf diesem Gerät löschen?',
       signedInMessage:
         'Alle Profile, Besuche, Ausflüge und Fotos werden von diesem Gerät entfernt, und du wirst abgemeldet. Die Kopie in deinem Konto bleibt.',

@@ -102,7 +102,7 @@ export const seasons = defineMessages({
     created: 'Saison angelegt',
     start: 'Saison starten',
     startNext: 'Nächste Saison starten',
-    createCard: 'Saisonkarte gestalten',
+    createCard: 'Saisonbild gestalten',
     progress: 'Vergangener Teil der Saison',
     daysLeft_one: 'Heute ist der letzte Tag',
     daysLeft_other: 'Noch {{count}} Tage',
@@ -141,7 +141,7 @@ export const seasons = defineMessages({
       action: 'Saison löschen',
       title: 'Saison {{label}} löschen?',
       message:
-        'Sie hat keine Besuche. Ihre Tickets, eingelösten Rabatte und Saisonkarten werden mitgelöscht.',
+        'Sie hat keine Besuche. Ihre Tickets, eingelösten Rabatte und Saisonbilder werden mitgelöscht.',
       done: 'Saison gelöscht',
     },
     copy: {

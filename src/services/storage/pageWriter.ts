@@ -63,9 +63,14 @@ export function createPageWriter(storage: KeyValueStorage, snapshot: PageSnapsho
           key: (isSinglePage ? pageKeys.get(index) : undefined) ?? getPageKey(index, generation),
           value: JSON.stringify(entries),
         }));
-        if (!isSinglePage) obsoleteKeys = writes.map(({ key }) => key);
+        // Until the change is complete, its new keys count as obsolete.
+        obsoleteKeys = writes
+          .filter(({ index, key }) => pageKeys.get(index) !== key)
+          .map(({ key }) => key);
         await storage.multiSet(writes.map(({ key, value }) => [key, value]));
-        if (!isSinglePage) {
+        if (isSinglePage) {
+          obsoleteKeys = [];
+        } else {
           await writeCommit(
             { ...commit, generation },
             writes.flatMap(({ index }) => pageKeys.get(index) ?? []),

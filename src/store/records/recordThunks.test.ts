@@ -1,6 +1,6 @@
 import { pinClock, TEST_NOW } from '../../../test/helpers/clock';
 import { createTestStore } from '../../../test/helpers/createTestStore';
-import { anna, createAttendee, createVisit } from '../../../test/helpers/recordFactories';
+import { anna, ben, createAttendee, createVisit } from '../../../test/helpers/recordFactories';
 import {
   createDefaultChange,
   createDeleteChange,
@@ -10,7 +10,7 @@ import { getRecordKey } from '../../domain/records';
 import { createSeason, getPassYearRange } from '../../domain/seasons';
 import { StorageWriteError } from '../../services/storage/storageErrors';
 import { selectLedger } from '../selectors/ledgerSelectors';
-import { commitChanges } from './recordThunks';
+import { commitChanges, writeEntries } from './recordThunks';
 
 const NOW_MS = Date.parse(TEST_NOW);
 const readEntry =
@@ -80,4 +80,20 @@ test('a default never outranks an edit, and a re-created default outranks its to
     label: '2026/27',
     updatedAt: NOW_MS + 2,
   });
+});
+
+test('editing a visit keeps an attendee whose profile has not been synced yet', async () => {
+  const { store } = await createTestStore({ scenario: 'single' });
+  const unknownAttendee = createAttendee(ben, 4000);
+  const visit = createVisit({ attendees: [createAttendee(anna, 6700), unknownAttendee] });
+  await store.dispatch(writeEntries(() => [{ record: visit, isPending: false }]));
+
+  const editedAttendee = createAttendee(anna, 100);
+  await store.dispatch(
+    commitChanges([createSaveChange({ ...visit, attendees: [editedAttendee] })]),
+  );
+  expect(store.dispatch(readEntry(visit)).record.attendees).toEqual([
+    editedAttendee,
+    unknownAttendee,
+  ]);
 });

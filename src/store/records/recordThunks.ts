@@ -1,10 +1,11 @@
+import { retainUnknownAttendees } from '../../domain/profileAliases';
 import {
   invertTransition,
   stampChange,
   type RecordChange,
   type RecordTransition,
 } from '../../domain/recordChanges';
-import { getRecordKey, isTombstone, type StoredRecord } from '../../domain/records';
+import { getRecordKey, isLiveVisit, isTombstone, type StoredRecord } from '../../domain/records';
 import { liveRecordSchema, tombstoneSchema } from '../../domain/recordSchemas';
 import type { RecordEntry } from '../../services/storage/recordPages';
 import type { RecordRepository } from '../../services/storage/recordRepository';
@@ -61,7 +62,10 @@ export function commitChanges(
         for (const change of typeof changes === 'function' ? changes(state) : changes) {
           const recordKey = getRecordKey(change.record);
           const previous = repository.getRecord(recordKey);
-          const next = stampChange(change, previous, nowMs);
+          let next = stampChange(change, previous, nowMs);
+          if (isLiveVisit(next) && isLiveVisit(previous)) {
+            next = retainUnknownAttendees(next, previous, state.records.tables.profile);
+          }
           if (next) transitionsByKey.set(recordKey, { previous, next: validateRecord(next) });
         }
         const transitions = [...transitionsByKey.values()];

@@ -5,7 +5,7 @@ import type { IsoDate } from '../../domain/isoDate';
 import { compareByCreation } from '../../domain/ordering';
 import type { RecordTransition } from '../../domain/recordChanges';
 import {
-  isLiveRecord,
+  isLiveVisit,
   type RecordOfKind,
   type RecordTable,
   type StoredRecord,
@@ -44,10 +44,6 @@ export const recordsWritten = createAction<{
   pendingCount: number;
 }>('records/written');
 export const recordsCleared = createAction('records/cleared');
-
-function isLiveVisit(record: StoredRecord | undefined): record is Visit {
-  return isLiveRecord(record) && record.kind === 'visit';
-}
 
 function applyToVisits(
   visitsByDate: RecordsState['visitsByDate'],
