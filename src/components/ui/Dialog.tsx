@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
@@ -18,7 +18,13 @@ export function Dialog({ title, message, options, cancelLabel, onClose }: Dialog
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay label={title} justify="center" onClose={() => onClose(null)}>
+    // While a native modal is closing, iOS cannot dismiss its parent or present another one.
+    <Overlay
+      label={title}
+      justify="center"
+      isInline={Platform.OS === 'ios'}
+      onClose={() => onClose(null)}
+    >
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID="dialog">
         <Text variant="heading" role="heading">
           {title}

@@ -1,18 +1,45 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 interface OverlayProps {
   /** The accessible name. */
   label: string;
   justify: 'center' | 'flex-end';
+  /** Covers the parent view instead of presenting a native modal. */
+  isInline?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A modal layer that closes on a backdrop press and on the system's back action. */
-export function Overlay({ label, justify, onClose, children }: OverlayProps) {
+export function Overlay({ label, justify, isInline, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
+  useEffect(() => {
+    if (isInline) Keyboard.dismiss();
+  }, [isInline]);
+  const layer = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.backdrop }]}
+    >
+      <View style={[styles.fill, { justifyContent: justify }]} onAccessibilityEscape={onClose}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+  if (isInline)
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {layer}
+      </View>
+    );
   return (
     <Modal
       transparent
@@ -22,20 +49,7 @@ export function Overlay({ label, justify, onClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.backdrop }]}
-      >
-        <View style={[styles.fill, { justifyContent: justify }]} onAccessibilityEscape={onClose}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+      {layer}
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { fontFamilies, sizes, spacing, textVariants } from '../../config/tokens';
@@ -40,7 +40,10 @@ export function TextField({
           keyboardAppearance={mode}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
-          selectionColor={colors.primary}
+          // Android draws the highlight with this exact colour; iOS makes it translucent.
+          selectionColor={Platform.OS === 'android' ? `${colors.primary}55` : colors.primary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
