@@ -4,7 +4,7 @@ import { addCalendarDays, countDaysBetween, type IsoDate } from './isoDate';
 import type { PartnerBonusRecord } from './records';
 import { containsDate, type DateRange } from './seasons';
 
-export interface PassTariff {
+interface PassTariff {
   id: string;
   ticketType: TicketType;
   label: LocalizedText;
@@ -17,7 +17,7 @@ export interface PassTariff {
 }
 
 /** Fares of one product that share their provenance. */
-export interface CatalogFareGroup {
+interface CatalogFareGroup {
   product: Product;
   period: Period;
   amountsCents: Partial<Record<TicketType, number>>;
@@ -29,7 +29,7 @@ export interface CatalogFareGroup {
   noteKey?: string;
 }
 
-export interface CatalogPartnerBonus extends Omit<
+interface CatalogPartnerBonus extends Omit<
   PartnerBonusRecord,
   'kind' | 'id' | 'updatedAt' | 'seasonId' | 'description' | 'copiedFromSeason'
 > {

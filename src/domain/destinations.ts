@@ -8,7 +8,7 @@ export interface Coordinates {
 }
 
 /** Attributes that only the catalog supplies; a user's edit of the destination retains them. */
-export interface CatalogAttributes {
+interface CatalogAttributes {
   venueType: 'outdoor' | 'indoor' | 'mixed';
   operatingPeriod: Period;
   /** Destinations in one group share one entry per day. */

@@ -12,7 +12,7 @@ export interface HouseholdTotals extends Totals {
   byProfileId: Map<string, Totals>;
 }
 
-export interface Summary extends HouseholdTotals {
+interface Summary extends HouseholdTotals {
   byDestinationId: Map<string, HouseholdTotals>;
 }
 

@@ -38,7 +38,7 @@ const seasonLabelSchema = z.string().trim().min(1).max(MAX_SEASON_LABEL_LENGTH);
 const limitPerSeasonSchema = z.int().min(1).max(MAX_LIMIT_PER_SEASON);
 const identityShape = { id: idSchema, updatedAt: timestampSchema };
 
-export const profileSchema = z.strictObject({
+const profileSchema = z.strictObject({
   kind: z.literal('profile'),
   ...identityShape,
   name: z.string().trim().min(1).max(MAX_PROFILE_NAME_LENGTH),
@@ -47,7 +47,7 @@ export const profileSchema = z.strictObject({
   createdAt: timestampSchema,
 });
 
-export const seasonSchema = z
+const seasonSchema = z
   .strictObject({
     kind: z.literal('season'),
     ...identityShape,
@@ -62,7 +62,7 @@ export const seasonSchema = z
     error: 'endDate must not precede startDate',
   });
 
-export const seasonPassSchema = z.strictObject({
+const seasonPassSchema = z.strictObject({
   kind: z.literal('seasonPass'),
   ...identityShape,
   seasonId: idSchema,
@@ -92,7 +92,7 @@ export const destinationSchema = z.strictObject({
   followsCatalog: z.boolean().optional(),
 });
 
-export const fareSchema = z.strictObject({
+const fareSchema = z.strictObject({
   kind: z.literal('fare'),
   ...identityShape,
   seasonId: idSchema,
@@ -113,7 +113,7 @@ export const attendeeSchema = z.strictObject({
   savedAmountCents: amountCentsSchema,
 });
 
-export const visitSchema = z.strictObject({
+const visitSchema = z.strictObject({
   kind: z.literal('visit'),
   ...identityShape,
   /** The season at the time of saving. Totals assign a visit to a season by `date`. */
@@ -156,7 +156,7 @@ export const partnerBonusSchema = z.strictObject({
   copiedFromSeason: seasonLabelSchema.optional(),
 });
 
-export const bonusUseSchema = z.strictObject({
+const bonusUseSchema = z.strictObject({
   kind: z.literal('bonusUse'),
   ...identityShape,
   bonusId: idSchema,
@@ -179,7 +179,7 @@ export const tripSchema = z.strictObject({
   visitId: idSchema.optional(),
 });
 
-export const seasonCardSchema = z.strictObject({
+const seasonCardSchema = z.strictObject({
   kind: z.literal('seasonCard'),
   ...identityShape,
   seasonId: idSchema,

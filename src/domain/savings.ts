@@ -14,15 +14,12 @@ export interface Savings extends Totals {
   breakEvenDate: IsoDate | null;
 }
 
-export function calculateRoiPercent(
-  savedAmountCents: number,
-  passPriceCents: number,
-): number | null {
+function calculateRoiPercent(savedAmountCents: number, passPriceCents: number): number | null {
   return passPriceCents === 0 ? null : ((savedAmountCents - passPriceCents) * 100) / passPriceCents;
 }
 
 /** Returns the first visit date on which the cumulative amount reaches `passPriceCents`. */
-export function calculateBreakEvenDate(
+function calculateBreakEvenDate(
   ledger: Ledger,
   passPriceCents: number,
   profileId?: string,

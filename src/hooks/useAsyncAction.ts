@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 
 import { useErrorHandler } from './useErrorHandler';
 
+/** A faster action shows no spinner and causes no render. */
+const RUNNING_STATE_DELAY_MS = 150;
+
 /**
  * Adapts an asynchronous action to an event handler. Calls during a run are ignored, so a double
  * tap acts once, and a rejection is shown as a toast.
@@ -16,10 +19,11 @@ export function useAsyncAction<Args extends unknown[]>(
   function runAction(...args: Args): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsRunning(true);
+    const timer = setTimeout(() => setIsRunning(true), RUNNING_STATE_DELAY_MS);
     void action(...args)
       .catch(handleError)
       .finally(() => {
+        clearTimeout(timer);
         isRunningRef.current = false;
         setIsRunning(false);
       });

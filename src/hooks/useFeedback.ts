@@ -13,7 +13,7 @@ export interface DialogRequest<Value> {
   cancelLabel?: string;
 }
 
-export interface ConfirmationRequest extends Omit<DialogRequest<never>, 'options'> {
+interface ConfirmationRequest extends Omit<DialogRequest<never>, 'options'> {
   confirmLabel: string;
   isDestructive?: boolean;
 }

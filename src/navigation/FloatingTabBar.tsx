@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,13 +20,57 @@ const TAB_ICONS = {
   Statistics: 'stats-chart',
 } as const;
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: keyof TabParamList;
+  isFocused: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isFocused,
+  navigation,
+}: TabButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isFocused ? 'primaryText' : 'textMuted';
+
+  function openTab() {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isFocused && !event.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isFocused}
+      onPress={openTab}
+      style={styles.tab}
+      testID={`tab-${name}`}
+    >
+      <Icon name={isFocused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
+      <Text
+        variant="footnoteStrong"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {t(`common.tabs.${name}`)}
+      </Text>
+      <View style={[styles.underline, isFocused && styles.focusedUnderline]} />
+    </Touchable>
+  );
+});
+
 export function FloatingTabBar({
   state,
   navigation,
   insets,
   onHeightChange,
 }: BottomTabBarProps & { onHeightChange: (height: number) => void }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View
@@ -35,42 +80,15 @@ export function FloatingTabBar({
       }
       style={[styles.bar, { bottom: insets.bottom + TAB_BAR_BOTTOM_MARGIN }]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isFocused = index === state.index;
-        const color = isFocused ? 'primaryText' : 'textMuted';
-        const openTab = () => {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isFocused && !event.defaultPrevented) navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isFocused}
-            onPress={openTab}
-            style={styles.tab}
-            testID={`tab-${name}`}
-          >
-            <Icon name={isFocused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} color={color} />
-            <Text
-              variant="footnoteStrong"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {t(`common.tabs.${name}`)}
-            </Text>
-            <View style={[styles.underline, isFocused && styles.focusedUnderline]} />
-          </Touchable>
-        );
-      })}
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          routeKey={route.key}
+          name={route.name as keyof TabParamList}
+          isFocused={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,6 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
+import { listSeriousViolations } from './support/accessibility';
 import {
   createCredentials,
   openAppWithEmulators,
@@ -10,13 +8,6 @@ import {
 } from './support/account';
 import { expect, openApp, test } from './support/fixtures';
 import { logVisit } from './support/visits';
-
-async function expectNoSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
-}
 
 test('refusals appear inline, a failed sync retries, and the data outlives its account', async ({
   page,
@@ -30,14 +21,14 @@ test('refusals appear inline, a failed sync retries, and the data outlives its a
   await submitCredentials(page, 'signUp', credentials);
   await expect(notice).toContainText('cannot be reached');
   await setConnected(page, true);
-  await expectNoSeriousViolations(page);
+  expect(await listSeriousViolations(page)).toEqual([]);
 
   await page.route('**/syncPush', (route) => route.abort());
   await page.getByTestId('account-submit').click();
   await expect(page.getByTestId('sync-status')).toContainText('the app keeps trying');
   await page.unroute('**/syncPush');
   await waitUntilSynced(page);
-  await expectNoSeriousViolations(page);
+  expect(await listSeriousViolations(page)).toEqual([]);
 
   await setConnected(page, false);
   await expect(page.getByTestId('sync-status')).toContainText('Offline');

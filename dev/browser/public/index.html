@@ -24,6 +24,10 @@
         height: 100%;
         overflow: hidden;
       }
+      /* A phone detaches inactive tabs; in a browser they are only stacked behind the active one. */
+      [style*='z-index: -1'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

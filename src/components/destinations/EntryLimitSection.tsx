@@ -4,6 +4,7 @@ import type { Destination } from '../../domain/destinations';
 import { countRemainingEntries } from '../../domain/entryLimits';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCurrentLedger } from '../../store/destinations/exploreSelectors';
+import { HelpButton } from '../help/HelpButton';
 import { Section } from '../ui/Section';
 import { RemainingCountList } from './RemainingCountList';
 
@@ -13,7 +14,7 @@ export function EntryLimitSection({ destination }: { destination: Destination })
   const limit = destination.entryLimitPerSeason;
   if (limit === undefined) return null;
   return (
-    <Section title={t('destinations.entries')}>
+    <Section title={t('destinations.entries')} action={<HelpButton topic="limits" />}>
       <RemainingCountList
         limit={limit}
         countRemaining={(profileId) =>

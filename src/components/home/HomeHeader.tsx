@@ -25,7 +25,12 @@ export function HomeHeader({ season }: { season: Season | undefined }) {
       >
         <Logo size={40} />
         <Column fill gap="none">
-          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
             Gipfelplus
           </Text>
           <Row gap="xxs">
@@ -33,6 +38,7 @@ export function HomeHeader({ season }: { season: Season | undefined }) {
               variant="captionStrong"
               color="primaryText"
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
               style={styles.seasonLabel}
             >

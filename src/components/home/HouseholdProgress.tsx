@@ -1,11 +1,15 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Ledger } from '../../domain/ledger';
 import type { Profile } from '../../domain/records';
+import { calculateSavings } from '../../domain/savings';
+import { useDeferredLedger } from '../../hooks/statistics/useDeferredLedger';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
-import { selectSavings } from '../../store/selectors/ledgerSelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
+import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -13,11 +17,22 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-function ProfileProgressRow({ profile, seasonId }: { profile: Profile; seasonId: string }) {
+interface ProfileProgressRowProps {
+  profile: Profile;
+  seasonId: string;
+  ledger: Ledger;
+}
+
+const ProfileProgressRow = memo(function ProfileProgressRow({
+  profile,
+  seasonId,
+  ledger,
+}: ProfileProgressRowProps) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const getBreakEvenText = useBreakEvenText();
-  const savings = useAppSelector((state) => selectSavings(state, seasonId, profile.id));
+  const seasonPasses = useAppSelector((state) => selectSeasonPasses(state, seasonId));
+  const savings = calculateSavings(ledger, seasonPasses, profile.id);
   const saved = formatAmount(savings.savedAmountCents);
   return (
     <Row testID="home-profile-row">
@@ -45,18 +60,24 @@ function ProfileProgressRow({ profile, seasonId }: { profile: Profile; seasonId:
       </Column>
     </Row>
   );
-}
+});
 
 /** One progress row per profile; renders nothing for a single profile. */
 export function HouseholdProgress({ seasonId }: { seasonId: string }) {
   const { t } = useTranslation();
   const profiles = useAppSelector(selectProfiles);
+  const ledger = useDeferredLedger(seasonId);
   if (profiles.length < 2) return null;
   return (
     <Section title={t('home.perPerson')}>
       <Card>
         {profiles.map((profile) => (
-          <ProfileProgressRow key={profile.id} profile={profile} seasonId={seasonId} />
+          <ProfileProgressRow
+            key={profile.id}
+            profile={profile}
+            seasonId={seasonId}
+            ledger={ledger}
+          />
         ))}
       </Card>
     </Section>

@@ -10,7 +10,7 @@ import { InsightLinks } from '../insights/InsightLinks';
 import { ProPromotionCard } from '../pro/ProPromotionCard';
 import { Column } from '../ui/Layout';
 import { CumulativeSection } from './CumulativeSection';
-import { DeferredContent } from './DeferredContent';
+import { DeferredContent } from '../ui/DeferredContent';
 import { MonthlySection } from './MonthlySection';
 import { RoiComparisonSection } from './RoiComparisonSection';
 import type { StatisticsScope } from './statisticsScope';

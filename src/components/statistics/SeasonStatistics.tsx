@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { selectLedger, selectSavings } from '../../store/selectors/ledgerSelectors';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { CategorySection } from './CategorySection';
-import { DeferredContent } from './DeferredContent';
+import { DeferredContent } from '../ui/DeferredContent';
 import { DetailSections } from './DetailSections';
 import { NoVisitsState } from './NoVisitsState';
 import type { StatisticsScope } from './statisticsScope';
@@ -16,13 +16,11 @@ const BasicSections = memo(function BasicSections(scope: StatisticsScope) {
   return (
     <>
       <SummaryCard {...scope} />
-      <DeferredContent>
-        {scope.savings.visitCount > 0 ? (
-          <CategorySection {...scope} />
-        ) : (
-          <NoVisitsState season={scope.season} />
-        )}
-      </DeferredContent>
+      {scope.savings.visitCount > 0 ? (
+        <CategorySection {...scope} />
+      ) : (
+        <NoVisitsState season={scope.season} />
+      )}
     </>
   );
 });

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { HelpButton } from '../help/HelpButton';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { DiscountFigure } from './DiscountFigure';
 import { FigureTile } from './FigureTile';
@@ -19,22 +19,25 @@ export function SummaryCard({ season, profileId, savings }: StatisticsScope) {
   const price = formatAmount(savings.passPriceCents);
   return (
     <Card>
-      <View>
-        <Text variant="captionStrong" color="textMuted">
-          {t('statistics.saved')}
-        </Text>
-        <Text
-          variant="display"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          testID="statistics-saved-total"
-        >
-          {saved}
-        </Text>
-        <Text variant="captionStrong" color={breakEvenDate ? 'success' : 'primaryText'}>
-          {getBreakEvenText(savings)}
-        </Text>
-      </View>
+      <Row align="flex-start" gap="none">
+        <Column fill gap="none">
+          <Text variant="captionStrong" color="textMuted">
+            {t('statistics.saved')}
+          </Text>
+          <Text
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            testID="statistics-saved-total"
+          >
+            {saved}
+          </Text>
+          <Text variant="captionStrong" color={breakEvenDate ? 'success' : 'primaryText'}>
+            {getBreakEvenText(savings)}
+          </Text>
+        </Column>
+        <HelpButton topic="savings" />
+      </Row>
       <Row wrap gap="xs" align="stretch">
         <FigureTile
           label={t('statistics.roi')}

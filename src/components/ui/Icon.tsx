@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import type { ColorToken } from '../../config/theme';
@@ -14,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control carries the accessible name. */
-export function Icon({ name, size = 22, color = 'text', tint }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text', tint }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons name={name} size={size} color={tint ?? colors[color]} aria-hidden />;
-}
+});

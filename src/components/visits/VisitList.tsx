@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sizes } from '../../config/tokens';
@@ -30,7 +30,12 @@ interface VisitListProps {
   onMerge: (visits: [Visit, Visit]) => void;
 }
 
-export function VisitList({ days, filter, onClearFilter, onMerge }: VisitListProps) {
+export const VisitList = memo(function VisitList({
+  days,
+  filter,
+  onClearFilter,
+  onMerge,
+}: VisitListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
@@ -87,4 +92,4 @@ export function VisitList({ days, filter, onClearFilter, onMerge }: VisitListPro
       }
     />
   );
-}
+});

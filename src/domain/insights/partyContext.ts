@@ -1,5 +1,5 @@
 import { calculateAttendeePrice } from '../attendeePricing';
-import { isPeriodActive, type Destination } from '../destinations';
+import { isInOperatingPeriod, type Destination } from '../destinations';
 import type { IsoDate } from '../isoDate';
 import type { Ledger } from '../ledger';
 import { findDefaultProduct, type ProductOption } from '../productOptions';
@@ -27,10 +27,7 @@ export function listPassHolders(
 }
 
 export function isAvailableOn(destination: Destination, date: IsoDate): boolean {
-  return (
-    !destination.isHidden &&
-    isPeriodActive(destination.catalog?.operatingPeriod ?? 'all_year', date, destination)
-  );
+  return !destination.isHidden && isInOperatingPeriod(destination, date);
 }
 
 /** Returns the default fare on `date` for each of `context.profiles`; 0 where none is known. */

@@ -198,7 +198,7 @@ export const insights = defineMessages({
       ratio: '{{visitedCount}} von {{totalCount}}',
     },
     renewal: {
-      title: 'Verlängerungs-Check',
+      title: 'Verlängerungscheck',
       question: 'Lohnt sich das nächste Ticket?',
       summary: 'Deine Besuche gegen den nächsten Ticketpreis, pro Person',
       presale: 'Im Oktober läuft der Vorverkauf',

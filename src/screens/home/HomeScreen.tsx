@@ -6,6 +6,7 @@ import { HeroCard } from '../../components/home/HeroCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HouseholdProgress } from '../../components/home/HouseholdProgress';
 import { StorageNotice } from '../../components/home/StorageNotice';
+import { TabPreloader } from '../../components/home/TabPreloader';
 import { ProjectionLine } from '../../components/insights/ProjectionLine';
 import { RenewalHint } from '../../components/insights/RenewalHint';
 import { SuggestionSection } from '../../components/insights/SuggestionSection';
@@ -17,12 +18,12 @@ import { DailyTipCard } from '../../components/tips/DailyTipCard';
 import { BackupHint } from '../../components/transfer/BackupHint';
 import { NextTripSection } from '../../components/trips/NextTripSection';
 import { Button } from '../../components/ui/Button';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { RepeatVisitSection } from '../../components/visits/RepeatVisitSection';
 import { VisitNotices } from '../../components/visits/VisitNotices';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useIsFirstFramePainted } from '../../hooks/useIsFirstFramePainted';
 import { selectCurrentSeason } from '../../store/selectors/seasonSelectors';
 
 /** Mounted after the first frame, and below the logging buttons so that those never shift. */
@@ -39,11 +40,14 @@ function SecondarySections({ seasonId }: { seasonId: string | undefined }) {
         </>
       )}
       <RenewalHint />
-      <NextTripSection />
-      <SuggestionSection />
-      <YearAgoCard />
-      <DailyTipCard />
-      <BackupHint />
+      <DeferredContent>
+        <NextTripSection />
+        <SuggestionSection />
+        <YearAgoCard />
+        <DailyTipCard />
+        <BackupHint />
+        <TabPreloader />
+      </DeferredContent>
     </>
   );
 }
@@ -52,7 +56,6 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const season = useAppSelector(selectCurrentSeason);
-  const isFirstFramePainted = useIsFirstFramePainted();
   return (
     <Screen header={<HomeHeader season={season} />} testID="home-screen">
       <StorageNotice />
@@ -72,7 +75,9 @@ export function HomeScreen() {
         />
       </Column>
       <RepeatVisitSection />
-      {isFirstFramePainted && <SecondarySections seasonId={season?.id} />}
+      <DeferredContent>
+        <SecondarySections seasonId={season?.id} />
+      </DeferredContent>
     </Screen>
   );
 }

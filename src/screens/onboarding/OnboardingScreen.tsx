@@ -11,7 +11,6 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useOnboardingForm } from '../../hooks/profiles/useOnboardingForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -29,7 +28,6 @@ export function OnboardingScreen() {
   });
 
   const openPreviousStep = () => setStepNumber(stepNumber - 1);
-  useHardwareBack(step && openPreviousStep);
 
   if (!step) return <WelcomeView onStart={() => setStepNumber(1)} />;
   return (

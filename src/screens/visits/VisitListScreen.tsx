@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,9 +17,11 @@ import { selectDayLedgers } from '../../store/selectors/ledgerSelectors';
 export function VisitListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const days = useAppSelector(selectDayLedgers);
+  // Deferred, so that updating the list does not delay the frame that confirms a save.
+  const days = useDeferredValue(useAppSelector(selectDayLedgers));
   const [filter, setFilter] = useState<VisitFilter>({});
   const [visitsToMerge, setVisitsToMerge] = useState<[Visit, Visit]>();
+  const clearFilter = useCallback(() => setFilter({}), []);
 
   if (days.length === 0) {
     return (
@@ -47,7 +49,7 @@ export function VisitListScreen() {
         key={`${filter.profileId}/${filter.category}`}
         days={days}
         filter={filter}
-        onClearFilter={() => setFilter({})}
+        onClearFilter={clearFilter}
         onMerge={setVisitsToMerge}
       />
       {visitsToMerge && (

@@ -17,7 +17,7 @@ export interface RecordEntry {
   isPending: boolean;
 }
 
-export interface Page {
+interface Page {
   index: number;
   generation: number;
   entries: RecordEntry[];

@@ -1,4 +1,4 @@
-export const KEY_PREFIX = 'gipfelplus/';
+const KEY_PREFIX = 'gipfelplus/';
 export const SCHEMA_VERSION_KEY = `${KEY_PREFIX}schemaVersion`;
 export const DEVICE_VALUE_PREFIX = `${KEY_PREFIX}device/`;
 
