@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   '@sentry',
-  '@shopify',
   '@rnmapbox',
   '@reduxjs',
   '@exodus',

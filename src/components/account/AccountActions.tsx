@@ -7,6 +7,7 @@ import { CallableError } from '../../domain/server/CallableError';
 import { useLocalDataRemoval } from '../../hooks/account/useLocalDataRemoval';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { deleteAccount, type LocalDataChoice } from '../../store/account/accountThunks';
 import { endSession } from '../../store/account/sessionThunks';
@@ -35,7 +36,7 @@ export function AccountActions({ email, session }: { email: string; session: Syn
   const applyDataChoice = (choice: LocalDataChoice) =>
     choice === 'remove' ? removeLocalData() : dispatch(endSession());
 
-  const [confirmSignOut] = useAsyncAction(async () => {
+  const confirmSignOut = useAsyncHandler(async () => {
     const choice = await requestDataChoice('signOut', getUnsyncedWarning());
     if (!choice) return;
     await applyDataChoice(choice);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocalDataRemoval } from '../../hooks/account/useLocalDataRemoval';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { selectIsSignedIn } from '../../store/account/accountState';
 import { ListRow } from '../ui/ListRow';
@@ -13,7 +13,7 @@ export function DeleteDataRow() {
   const { getUnsyncedWarning, removeLocalData } = useLocalDataRemoval();
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
-  const [confirmDeletion] = useAsyncAction(async () => {
+  const confirmDeletion = useAsyncHandler(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('account.deleteData.title'),
       message: isSignedIn

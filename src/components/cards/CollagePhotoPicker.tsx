@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/tokens';
 import { MAX_COLLAGE_PHOTO_COUNT } from '../../domain/inputLimits';
@@ -85,7 +84,7 @@ export function CollagePhotoPicker({ memories, photoIds, onChange }: CollagePhot
       })}
     >
       <View style={styles.list}>
-        <FlashList
+        <FlatList
           horizontal
           data={candidateIds}
           renderItem={renderPhoto}

@@ -4,7 +4,7 @@ import { areDraftsEqual, type CardDraft } from '../../domain/cards/cardDraft';
 import { createDeleteChange } from '../../domain/recordChanges';
 import type { Season, SeasonCard } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectSeasonCards } from '../../store/cards/seasonCards';
 import { commitChanges } from '../../store/records/recordThunks';
@@ -25,7 +25,7 @@ export function SavedCardList({ season, draft, onOpen }: SavedCardListProps) {
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
   const cards = useAppSelector(selectSeasonCards).filter(({ seasonId }) => seasonId === season.id);
-  const [deleteCard] = useAsyncAction(async (card: SeasonCard) =>
+  const deleteCard = useAsyncHandler(async (card: SeasonCard) =>
     showUndoToast(t('cards.deleted'), await dispatch(commitChanges([createDeleteChange(card)]))),
   );
   if (cards.length === 0) return null;

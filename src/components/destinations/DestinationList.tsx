@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import { sortByDistance } from '../../domain/explore/distance';
@@ -9,18 +9,13 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { useDestinationFilter } from '../../hooks/destinations/useDestinationFilter';
 import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
+import { VirtualList } from '../ui/VirtualList';
 import { DestinationRow } from './DestinationRow';
 import { FilterChips } from './FilterChips';
 import { ListControls } from './ListControls';
 import { NoSearchResults } from './NoSearchResults';
-
-/** Rows stay mounted within this many viewport heights, the visible one included. */
-const WINDOW_SIZE = 5;
-/** Small batches of off-screen rows leave the JavaScript thread free for a press. */
-const ROWS_PER_BATCH = 5;
 
 interface DestinationListProps {
   onSelect: (destinationId: string) => void;
@@ -41,7 +36,6 @@ export function DestinationList({
 }: DestinationListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paddingBottom = useBottomInset();
   const [query, setQuery] = useState('');
   const [prefersAlphabetical, setPrefersAlphabetical] = useState(false);
   const { position, requestPosition } = useUserPosition();
@@ -98,8 +92,7 @@ export function DestinationList({
         <View style={styles.divider} />
         <FilterChips {...selection} />
       </ListControls>
-      {/* FlatList renders its first rows in one commit; FlashList measures them in several passes. */}
-      <FlatList
+      <VirtualList
         // A new result starts at the top.
         key={`${selection.filter}/${origin !== undefined}/${searchText}`}
         data={matches}
@@ -124,10 +117,6 @@ export function DestinationList({
             />
           )
         }
-        windowSize={WINDOW_SIZE}
-        maxToRenderPerBatch={ROWS_PER_BATCH}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Destination } from '../../domain/destinations';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import {
@@ -23,10 +23,10 @@ export function DestinationSettings({ destination }: { destination: Destination 
   const showUndoToast = useUndoToast();
   const { id, name, custom, isHidden = false } = destination;
   const canDelete = useAppSelector((state) => custom && !selectIsDestinationReferenced(state, id));
-  const [setHidden] = useAsyncAction((value: boolean) =>
+  const setHidden = useAsyncHandler((value: boolean) =>
     dispatch(setDestinationHidden(destination, value)),
   );
-  const [confirmDeletion] = useAsyncAction(async () => {
+  const confirmDeletion = useAsyncHandler(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('destinations.delete.title', { name }),
       message: t('destinations.delete.message'),

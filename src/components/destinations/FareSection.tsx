@@ -5,7 +5,7 @@ import { getPeriod, type Destination } from '../../domain/destinations';
 import type { ProductOption } from '../../domain/productOptions';
 import type { Season } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectFareResetChanges } from '../../store/destinations/exploreSelectors';
 import { commitChanges } from '../../store/records/recordThunks';
@@ -49,7 +49,7 @@ export function FareSection({ destination, season, onChangeSeason }: FareSection
     );
   });
   const [editor, setEditor] = useState<{ option?: ProductOption }>();
-  const [resetFares] = useAsyncAction(async () =>
+  const resetFares = useAsyncHandler(async () =>
     showUndoToast(t('destinations.fare.resetDone'), await dispatch(commitChanges(resetChanges))),
   );
 

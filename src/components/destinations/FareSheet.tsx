@@ -10,6 +10,7 @@ import type { ProductOption } from '../../domain/productOptions';
 import { useFareText } from '../../hooks/destinations/useFareText';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { deleteProduct, saveProduct } from '../../store/destinations/destinationThunks';
@@ -67,7 +68,7 @@ export function FareSheet({
       showToast({ message: t('destinations.fare.saved') });
     }),
   );
-  const [removeProduct] = useAsyncAction(async (productKey: string) => {
+  const removeProduct = useAsyncHandler(async (productKey: string) => {
     const isConfirmed = await requestConfirmation({
       title: t('destinations.fare.removeTitle'),
       message: t('destinations.fare.visitsUnchanged'),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PartnerBonus } from '../../domain/discounts/partnerBonuses';
 import type { RecordChange } from '../../domain/recordChanges';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -30,10 +30,10 @@ export function BonusActions({ bonus, isEditable }: { bonus: PartnerBonus; isEdi
   const reset = useAppSelector((state) =>
     selectBonusResets(state, bonus.seasonId).find(({ bonusId }) => bonusId === bonus.id),
   );
-  const [resetBonus] = useAsyncAction(async (change: RecordChange) =>
+  const resetBonus = useAsyncHandler(async (change: RecordChange) =>
     showUndoToast(t('discounts.restored'), await dispatch(commitChanges([change]))),
   );
-  const [confirmDeletion] = useAsyncAction(async () => {
+  const confirmDeletion = useAsyncHandler(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('discounts.removeTitle', { title: bonus.title }),
       message: useCount > 0 ? t('discounts.removeUses', { count: useCount }) : undefined,

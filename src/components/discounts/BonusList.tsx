@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +12,6 @@ import {
 import type { Season } from '../../domain/records';
 import { createTextSearch } from '../../domain/textSearch';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   selectPartnerBonuses,
@@ -25,6 +23,7 @@ import { SeasonChips } from '../seasons/SeasonChips';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Layout';
+import { VirtualList } from '../ui/VirtualList';
 import { BonusRow } from './BonusRow';
 import { BonusUsageSummary } from './BonusUsageSummary';
 import { RestoreBonusesButton } from './RestoreBonusesButton';
@@ -38,7 +37,6 @@ export function BonusList({ season: { id: seasonId, status }, onChangeSeason }: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { language } = useFormatters();
-  const paddingBottom = useBottomInset();
   const today = useAppSelector(selectToday);
   const bonuses = useAppSelector((state) => selectPartnerBonuses(state, seasonId));
   const uses = useAppSelector((state) => selectSeasonBonusUses(state, seasonId));
@@ -80,9 +78,8 @@ export function BonusList({ season: { id: seasonId, status }, onChangeSeason }: 
           />
         ))}
       </ListControls>
-      <FlashList
-        // A FlashList that was emptied while hidden can fail to render its next row in the browser.
-        key={`${seasonId}/${filter}/${query}/${listedBonuses.length === 0}`}
+      <VirtualList
+        key={`${seasonId}/${filter}/${query}`}
         data={listedBonuses}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
@@ -108,9 +105,6 @@ export function BonusList({ season: { id: seasonId, status }, onChangeSeason }: 
           />
         }
         ListFooterComponent={isEditable ? <RestoreBonusesButton seasonId={seasonId} /> : null}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
       />
     </>
   );

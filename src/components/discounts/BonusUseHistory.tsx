@@ -4,7 +4,7 @@ import { findOverLimitUseIds } from '../../domain/discounts/bonusUsage';
 import { createDeleteChange } from '../../domain/recordChanges';
 import type { BonusUse } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { commitChanges } from '../../store/records/recordThunks';
@@ -29,7 +29,7 @@ export function BonusUseHistory({ uses, limit, isEditable }: BonusUseHistoryProp
   const showUndoToast = useUndoToast();
   const { formatAmount, formatDate } = useFormatters();
   const profilesById = useAppSelector(selectProfilesById);
-  const [deleteUse] = useAsyncAction(async (use: BonusUse) =>
+  const deleteUse = useAsyncHandler(async (use: BonusUse) =>
     showUndoToast(
       t('discounts.use.removed'),
       await dispatch(commitChanges([createDeleteChange(use)])),

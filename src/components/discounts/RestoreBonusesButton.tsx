@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { sizes } from '../../config/tokens';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectBonusResets } from '../../store/discounts/discountSelectors';
 import { commitChanges } from '../../store/records/recordThunks';
@@ -15,7 +15,7 @@ export function RestoreBonusesButton({ seasonId }: { seasonId: string }) {
   const showUndoToast = useUndoToast();
   const resets = useAppSelector((state) => selectBonusResets(state, seasonId));
   const changes = resets.filter(({ isRemoved }) => isRemoved).map(({ change }) => change);
-  const [restoreBonuses] = useAsyncAction(async () =>
+  const restoreBonuses = useAsyncHandler(async () =>
     showUndoToast(t('discounts.restored'), await dispatch(commitChanges(changes))),
   );
   if (changes.length === 0) return null;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { selectStorageNotice, updateStorageNotice } from '../../store/device/storageNotice';
 import { selectUnreadableKeys } from '../../store/runtimeSlice';
 import { Banner } from '../ui/Banner';
@@ -12,7 +12,7 @@ export function StorageNotice() {
   const dispatch = useAppDispatch();
   const unreadableKeys = useAppSelector(selectUnreadableKeys);
   const { dismissedKeys } = useAppSelector(selectStorageNotice);
-  const [dismissNotice] = useAsyncAction(() =>
+  const dismissNotice = useAsyncHandler(() =>
     dispatch(updateStorageNotice({ dismissedKeys: unreadableKeys })),
   );
   if (unreadableKeys.every((key) => dismissedKeys.includes(key))) return null;

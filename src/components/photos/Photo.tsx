@@ -25,7 +25,7 @@ export function Photo({ photoId, alt, contentFit, style }: PhotoProps) {
           source={{ uri }}
           accessibilityLabel={alt}
           contentFit={contentFit}
-          recyclingKey={photoId}
+
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />

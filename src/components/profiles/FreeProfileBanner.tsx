@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useProGate } from '../../hooks/useProGate';
 import { updateProState } from '../../store/pro/proState';
@@ -19,7 +19,7 @@ export function FreeProfileBanner() {
   const [freeProfile] = useAppSelector(selectSelectableProfiles);
   const hasLockedProfiles = useAppSelector(selectHasLockedProfiles);
 
-  const [chooseProfile] = useAsyncAction(async () => {
+  const chooseProfile = useAsyncHandler(async () => {
     const freeProfileId = await requestChoice({
       title: t('profiles.free.question'),
       options: profiles.map(({ id, name }) => ({ label: name, value: id })),

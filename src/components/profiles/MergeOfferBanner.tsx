@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ProfilePair } from '../../domain/household/profileMerge';
 import { useProfileOperations } from '../../hooks/profiles/useProfileOperations';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { dismissMergeOffer, selectMergeOffer } from '../../store/profiles/profileNotices';
 import { Banner } from '../ui/Banner';
 
@@ -12,8 +12,8 @@ export function MergeOfferBanner() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const offeredPair = useAppSelector(selectMergeOffer);
-  const [mergePair] = useAsyncAction(useProfileOperations().requestMerge);
-  const [dismissPair] = useAsyncAction((pair: ProfilePair) => dispatch(dismissMergeOffer(pair)));
+  const mergePair = useAsyncHandler(useProfileOperations().requestMerge);
+  const dismissPair = useAsyncHandler((pair: ProfilePair) => dispatch(dismissMergeOffer(pair)));
   if (!offeredPair) return null;
   return (
     <Banner

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../domain/records';
 import { useProfileOperations } from '../../hooks/profiles/useProfileOperations';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ListGroup, ListRow } from '../ui/ListRow';
@@ -21,14 +21,14 @@ export function ProfileOperationRows({
   const { requestDeletion, requestMerge } = useProfileOperations();
   const otherProfiles = useAppSelector(selectProfiles).filter(({ id }) => id !== profile.id);
 
-  const [handleMerge] = useAsyncAction(async () => {
+  const handleMerge = useAsyncHandler(async () => {
     const secondary = await requestChoice({
       title: t('profiles.merge.choose', { name: profile.name }),
       options: otherProfiles.map((value) => ({ label: value.name, value })),
     });
     if (secondary && (await requestMerge({ primary: profile, secondary }))) onComplete();
   });
-  const [handleDelete] = useAsyncAction(async () => {
+  const handleDelete = useAsyncHandler(async () => {
     if (await requestDeletion(profile)) onComplete();
   });
 

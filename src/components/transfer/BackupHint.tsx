@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { selectIsBackupHintDue, updateBackupStatus } from '../../store/transfer/backupStatus';
 import { Banner } from '../ui/Banner';
 
@@ -11,7 +11,7 @@ export function BackupHint() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isDue = useAppSelector(selectIsBackupHintDue);
-  const [dismissHint] = useAsyncAction(() =>
+  const dismissHint = useAsyncHandler(() =>
     dispatch(updateBackupStatus({ isHintDismissed: true })),
   );
   if (!isDue) return null;

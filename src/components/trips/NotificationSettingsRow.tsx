@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { selectSettings, updateSettings } from '../../store/device/settings';
 import { SwitchRow } from '../ui/ListRow';
 
@@ -11,10 +11,10 @@ export function NotificationSettingsRow() {
   const dispatch = useAppDispatch();
   const { isLocked, isActive, enableNotifications } = useNotificationAccess();
   const { isDailyTipEnabled } = useAppSelector(selectSettings);
-  const [toggleNotifications] = useAsyncAction((isEnabled: boolean) =>
+  const toggleNotifications = useAsyncHandler((isEnabled: boolean) =>
     isEnabled ? enableNotifications() : dispatch(updateSettings({ notifications: false })),
   );
-  const [toggleDailyTip] = useAsyncAction((isEnabled: boolean) =>
+  const toggleDailyTip = useAsyncHandler((isEnabled: boolean) =>
     dispatch(updateSettings({ isDailyTipEnabled: isEnabled })),
   );
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../domain/isoDate';
 import { getFirstReminderDate } from '../../domain/notifications/planNotifications';
 import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useClockValue } from '../../hooks/useClockValue';
 import { SwitchRow } from '../ui/ListRow';
 
@@ -18,7 +18,7 @@ export function ReminderRow({ date, value, onChange }: ReminderRowProps) {
   const { t } = useTranslation();
   const { isLocked, isActive, enableNotifications } = useNotificationAccess();
   const isTooLate = useClockValue((nowMs) => date < getFirstReminderDate(nowMs));
-  const [toggleReminder] = useAsyncAction(async (isEnabled: boolean) => {
+  const toggleReminder = useAsyncHandler(async (isEnabled: boolean) => {
     if (!isEnabled || (await enableNotifications({ isForReminder: true })))
       await onChange(isEnabled);
   });

@@ -7,7 +7,7 @@ import { useOpenRoute } from '../../hooks/destinations/useOpenRoute';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useCalendarEventFactory } from '../../hooks/trips/useCalendarEventFactory';
 import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { exportTripEvent, selectIsTripExported } from '../../store/trips/calendarExports';
 import { ActionTile } from '../destinations/ActionTile';
@@ -24,9 +24,9 @@ export function TripActions({ trip, destination }: { trip: Trip; destination: De
   const coordinates = getCoordinates(destination);
   const isExported = useAppSelector((state) => selectIsTripExported(state, trip.id));
   const [exportFailure, setExportFailure] = useState<'denied' | 'noCalendar'>();
-  const [shareTrips] = useAsyncAction(useIcsSharing());
+  const shareTrips = useAsyncHandler(useIcsSharing());
   const shareTrip = () => shareTrips([trip]);
-  const [exportTrip] = useAsyncAction(async () => {
+  const exportTrip = useAsyncHandler(async () => {
     const result = await dispatch(exportTripEvent(trip.id, createEvent(trip)));
     const isFailure = result === 'denied' || result === 'noCalendar';
     setExportFailure(isFailure ? result : undefined);

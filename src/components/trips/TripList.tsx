@@ -27,10 +27,8 @@ export function TripList({ range }: { range: 'upcoming' | 'past' }) {
   const planAction = { label: t('trips.plan'), onPress: () => navigation.navigate('TripCreate') };
   return (
     <CardList
-      key={trips.length === 0 ? 'empty' : 'populated'}
       data={monthsAndTrips}
       keyExtractor={(item) => (typeof item === 'string' ? `month:${item}` : item.id)}
-      getItemType={(item) => typeof item}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <Text variant="subheading" role="heading" aria-level={2} style={styles.month}>

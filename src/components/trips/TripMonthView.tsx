@@ -67,7 +67,6 @@ export function TripMonthView() {
     <CardList
       data={[date, ...records]}
       keyExtractor={(item) => (typeof item === 'string' ? item : getRecordKey(item))}
-      getItemType={(item) => (typeof item === 'string' ? 'heading' : item.kind)}
       renderItem={({ item }) => {
         if (typeof item === 'string')
           return <DayHeading date={item} isEmpty={records.length === 0} />;

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/tokens';
 import { createRandomId } from '../../domain/recordIds';
 import { createRepeatDraft } from '../../domain/visits/visitDraft';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isDeepEqual } from '../../hooks/visits/isDeepEqual';
 import { useAttendeeNames } from '../../hooks/visits/useAttendeeNames';
@@ -40,7 +40,7 @@ export const RepeatVisitCard = memo(function RepeatVisitCard({
   const color = conflict ? 'textMuted' : 'primaryText';
 
   const openForm = () => navigation.navigate('VisitCreate', { sourceVisitId: visit.id });
-  const [repeatVisit] = useAsyncAction(() =>
+  const repeatVisit = useAsyncHandler(() =>
     commitVisit(saveVisit(createRepeatDraft(createRandomId(), visit), quote), {
       message: t('visits.added', { amount }),
     }),

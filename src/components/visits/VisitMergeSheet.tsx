@@ -6,7 +6,7 @@ import { radii, spacing } from '../../config/tokens';
 import { MAX_TITLE_LENGTH } from '../../domain/inputLimits';
 import type { Visit } from '../../domain/records';
 import { combineVisits } from '../../domain/visits/duplicateVisits';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useVisitCommit } from '../../hooks/visits/useVisitCommit';
 import { mergeVisits } from '../../store/visits/visitThunks';
 import { Photo } from '../photos/Photo';
@@ -34,7 +34,7 @@ export function VisitMergeSheet({ visits: [left, right], onClose }: VisitMergeSh
   const hasPhotoConflict = photoIds.length > 1;
   const isCompanionTooLong = (mergedVisit.companion?.length ?? 0) > MAX_TITLE_LENGTH;
 
-  const [confirmMerge] = useAsyncAction(() =>
+  const confirmMerge = useAsyncHandler(() =>
     commitVisit(mergeVisits(left.id, right.id, chosenPhotoId), {
       message: t('visits.merge.done'),
       changedVisit: mergedVisit.id === left.id ? right : left,

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 
 import { sumVisitAmountCents } from '../../domain/ledger';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoToast } from '../../hooks/useUndoToast';
@@ -29,8 +29,8 @@ function OverLimitNotice({ amounts }: { amounts: OverLimitAmount[] }) {
   );
   const names = new Set(amounts.map(({ visit }) => getDestination(visit.destinationId).name));
 
-  const [keepAmounts] = useAsyncAction(() => dispatch(confirmOverLimitAmounts(entries)));
-  const [resetAmounts] = useAsyncAction(async () =>
+  const keepAmounts = useAsyncHandler(() => dispatch(confirmOverLimitAmounts(entries)));
+  const resetAmounts = useAsyncHandler(async () =>
     showUndoToast(t('visits.notice.resetDone'), await dispatch(resetOverLimitAmounts())),
   );
   return (

@@ -13,7 +13,7 @@ import {
 import type { Season } from '../../domain/records';
 import { saveSeasonCard } from '../../store/cards/seasonCards';
 import { useAppDispatch } from '../storeHooks';
-import { useAsyncAction } from '../useAsyncAction';
+import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useServices } from '../useServices';
 
@@ -65,7 +65,7 @@ export function useCardExport(season: Season, draft: CardDraft): CardExport {
     );
   }
 
-  const [exportCard] = useAsyncAction((target: ExportTarget) =>
+  const exportCard = useAsyncHandler((target: ExportTarget) =>
     runExport(target).finally(() => setJob(null)),
   );
   return { job, exportCard };

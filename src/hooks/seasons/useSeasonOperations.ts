@@ -5,7 +5,7 @@ import type { Season } from '../../domain/records';
 import { selectToday } from '../../store/runtimeSlice';
 import { deleteSeason, setSeasonStatus } from '../../store/seasons/seasonThunks';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { useAsyncAction } from '../useAsyncAction';
+import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useUndoToast } from '../useUndoToast';
@@ -20,7 +20,7 @@ export function useSeasonOperations({ id: seasonId, label, endDate }: Season) {
   const showUndoToast = useUndoToast();
   const today = useAppSelector(selectToday);
 
-  const [requestClose] = useAsyncAction(async () => {
+  const requestClose = useAsyncHandler(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('seasons.close.title', { label }),
       message:
@@ -34,7 +34,7 @@ export function useSeasonOperations({ id: seasonId, label, endDate }: Season) {
     navigation.navigate('SeasonReview', { seasonId });
   });
 
-  const [requestReopen] = useAsyncAction(async () => {
+  const requestReopen = useAsyncHandler(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('seasons.reopen.title', { label }),
       message: t('seasons.reopen.message'),
@@ -45,7 +45,7 @@ export function useSeasonOperations({ id: seasonId, label, endDate }: Season) {
     showToast({ message: t('seasons.reopen.done') });
   });
 
-  const [requestDeletion] = useAsyncAction(async (onDelete?: () => void) => {
+  const requestDeletion = useAsyncHandler(async (onDelete?: () => void) => {
     const isConfirmed = await requestConfirmation({
       title: t('seasons.delete.title', { label }),
       message: t('seasons.delete.message'),

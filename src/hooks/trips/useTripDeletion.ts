@@ -5,7 +5,7 @@ import { createDeleteChange } from '../../domain/recordChanges';
 import { commitChanges } from '../../store/records/recordThunks';
 import { selectIsTripExported } from '../../store/trips/calendarExports';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
-import { useAsyncAction } from '../useAsyncAction';
+import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useUndoToast } from '../useUndoToast';
 
@@ -17,7 +17,7 @@ export function useTripDeletion(tripId: string): () => void {
   const { requestConfirmation } = useFeedback();
   const showUndoToast = useUndoToast();
   const isExported = useAppSelector((state) => selectIsTripExported(state, tripId));
-  const [deleteTrip] = useAsyncAction(async () => {
+  const deleteTrip = useAsyncHandler(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('trips.delete.title'),
       message: t(isExported ? 'trips.delete.messageWithEvent' : 'trips.delete.message'),

@@ -5,7 +5,7 @@ import type { Trip } from '../../domain/records';
 import { selectMatchingVisit } from '../../store/trips/tripSelectors';
 import { updateTrip } from '../../store/trips/tripThunks';
 import { useAppStore } from '../storeHooks';
-import { useAsyncAction } from '../useAsyncAction';
+import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useUndoToast } from '../useUndoToast';
@@ -23,7 +23,7 @@ export function useTripStatusActions(trip: Trip) {
     showUndoToast(t(`trips.statusChanged.${status}`), undoChanges);
   }
 
-  const [completeTrip] = useAsyncAction(async () => {
+  const completeTrip = useAsyncHandler(async () => {
     // Logging a visit that already exists would count its savings twice.
     const visit = selectMatchingVisit(store.getState(), trip);
     const choice = visit
@@ -39,8 +39,8 @@ export function useTripStatusActions(trip: Trip) {
     if (choice === 'link') await setStatus('done', visit?.id);
     if (choice === 'create') navigation.navigate('VisitCreate', { tripId: trip.id });
   });
-  const [cancelTrip] = useAsyncAction(() => setStatus('cancelled'));
-  const [reopenTrip] = useAsyncAction(() => setStatus('planned'));
+  const cancelTrip = useAsyncHandler(() => setStatus('cancelled'));
+  const reopenTrip = useAsyncHandler(() => setStatus('planned'));
 
   return { completeTrip, cancelTrip, reopenTrip };
 }

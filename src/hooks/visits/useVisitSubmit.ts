@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { findMissingInput } from '../../domain/visits/visitRecords';
 import { saveVisit } from '../../store/visits/visitThunks';
-import { useAsyncAction } from '../useAsyncAction';
+import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useVisitCommit } from './useVisitCommit';
@@ -48,7 +48,7 @@ export function useVisitSubmit(form: VisitFormState, onMissingInput: () => void)
     });
   }
 
-  const [submitForm] = useAsyncAction(async () => {
+  const submitForm = useAsyncHandler(async () => {
     // The form stays pressable during its exit transition.
     if (navigation.isFocused()) await form.handleSubmit(saveDraft)();
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,22 +7,22 @@ import { MemoryListRow } from '../../components/memories/MemoryListRow';
 import { Banner } from '../../components/ui/Banner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import { sizes, spacing } from '../../config/tokens';
+import { VirtualList } from '../../components/ui/VirtualList';
+import { spacing } from '../../config/tokens';
 import { buildMemoryRows, type MemoryRow } from '../../domain/memories/memories';
 import { useMissingPhotoIds } from '../../hooks/memories/useMissingPhotoIds';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { selectMemories, selectStoredMemories } from '../../store/memories/memorySelectors';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
 
+const FIRST_FRAME_ROW_COUNT = 6;
+
 const renderRow = ({ item }: { item: MemoryRow }) => <MemoryListRow row={item} />;
 const getRowKey = (row: MemoryRow) => row.key;
-const getRowType = (row: MemoryRow) => row.type;
 
 export function MemoriesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const paddingBottom = useBottomInset();
   const missingPhotoIds = useMissingPhotoIds();
   const seasons = useAppSelector(selectSeasons);
   const memories = useAppSelector((state) => selectStoredMemories(state, missingPhotoIds));
@@ -31,15 +30,12 @@ export function MemoriesScreen() {
   const rows = useMemo(() => buildMemoryRows(memories, seasons), [memories, seasons]);
   return (
     <Screen isScrollable={false} testID="memories-screen">
-      <FlashList
-        // In the browser, a list that was emptied while hidden does not render its next first row.
-        key={rows.length === 0 ? 'empty' : 'populated'}
+      <VirtualList
+        hasMargins
+        initialNumToRender={FIRST_FRAME_ROW_COUNT}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        getItemType={getRowType}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: sizes.screenMargin, paddingBottom }}
         ListHeaderComponent={
           missingCount > 0 ? (
             <View style={{ paddingTop: spacing.md }}>

@@ -4,7 +4,7 @@ import { detectColumns } from '../../domain/transfer/csvColumns';
 import { readCsvEntries, type CsvAnswers } from '../../domain/transfer/csvEntries';
 import { DEFAULT_CSV_CHOICES } from '../../domain/transfer/csvTypes';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useDiscardConfirmation, useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
@@ -35,7 +35,7 @@ export function CsvImportFlow({ file, onClose }: { file: CsvFile; onClose: () =>
   const hasUnsavedChoices = !result && choices !== DEFAULT_CSV_CHOICES;
   const confirmDiscard = useDiscardConfirmation();
   useDiscardGuard(hasUnsavedChoices);
-  const [goBack] = useAsyncAction(async () => {
+  const goBack = useAsyncHandler(async () => {
     if (answers) setAnswers(undefined);
     else if (!hasUnsavedChoices || (await confirmDiscard())) onClose();
   });

@@ -13,7 +13,7 @@ import { sizes, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useProGate } from '../../hooks/useProGate';
 import { selectPlannedTrips } from '../../store/trips/tripSelectors';
 
@@ -26,7 +26,7 @@ export function TripListScreen() {
   const styles = useStyles();
   const { isLocked, runWithPro } = useProGate();
   const plannedTrips = useAppSelector(selectPlannedTrips);
-  const [shareTrips] = useAsyncAction(useIcsSharing());
+  const shareTrips = useAsyncHandler(useIcsSharing());
   const [selectedView, setSelectedView] = useState<TripView>('upcoming');
   const isViewLocked = (view: TripView) => view === 'month' && isLocked;
   const view = isViewLocked(selectedView) ? 'upcoming' : selectedView;

@@ -11,7 +11,7 @@ import { VisitSummary } from '../../components/visits/VisitSummary';
 import type { Visit } from '../../domain/records';
 import { createEditDraft } from '../../domain/visits/visitDraft';
 import { useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -32,7 +32,7 @@ export function VisitEditScreen({ navigation, route }: RootScreenProps<'VisitEdi
   const visit = useAppSelector((state) => selectVisit(state, route.params.visitId)) ?? deletedVisit;
   const season = useAppSelector((state) => visit && selectSeasonByDate(state, visit.date));
 
-  const [confirmDeletion] = useAsyncAction(
+  const confirmDeletion = useAsyncHandler(
     async (target: Visit, disableDiscardGuard: () => void) => {
       const isConfirmed = await requestConfirmation({
         title: t('visits.delete.title'),

@@ -3,17 +3,6 @@ import '@rnmapbox/maps/setup-jest';
 import { randomFillSync } from 'node:crypto';
 import { NativeModules } from 'react-native';
 
-// FlashList renders no row until native layout has measured it.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 600 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measureViewport,
-    measureFirstChildLayout: measureViewport,
-    measureItemLayout: () => ({ ...measureViewport(), height: 100 }),
-  };
-});
-
 process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN = 'pk.test';
 
 const getUndeterminedPermission = async () => ({ status: 'undetermined', granted: false });
