@@ -1,11 +1,19 @@
-import { createDevicePhotoPicker } from '../../../src/services/photos/createDevicePhotoPicker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { encodeJpeg } from '../../../src/services/photos/encodeJpeg';
 import type { PhotoPicker } from '../../../src/services/photos/PhotoPicker';
-import { createFakePhotoPicker } from '../../fakes/createFakePhotoPicker';
 import type { Permission } from '../../fakes/permissions';
 
-/** The device adapter's libraries work in a browser, where they grant every permission. */
+/** Opens the file chooser for both sources. */
 export function createBrowserPhotoPicker(deniedPermissions: ReadonlySet<Permission>): PhotoPicker {
-  return deniedPermissions.has('photos')
-    ? createFakePhotoPicker(deniedPermissions)
-    : createDevicePhotoPicker();
+  return {
+    async pickPhoto() {
+      if (deniedPermissions.has('photos')) return { status: 'denied' };
+      const asset = (await launchImageLibraryAsync()).assets?.[0];
+      return asset
+        ? { status: 'picked', jpegBytes: await encodeJpeg(asset.uri) }
+        : { status: 'cancelled' };
+    },
+    getPendingPhoto: async () => ({ status: 'cancelled' }),
+  };
 }

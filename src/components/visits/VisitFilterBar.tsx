@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '../../config/categoryIcons';
@@ -13,7 +14,10 @@ interface VisitFilterBarProps {
   onChange: (filter: VisitFilter) => void;
 }
 
-export function VisitFilterBar({ filter, onChange }: VisitFilterBarProps) {
+export const VisitFilterBar = memo(function VisitFilterBar({
+  filter,
+  onChange,
+}: VisitFilterBarProps) {
   const { t } = useTranslation();
   const profiles = useAppSelector(selectProfiles);
 
@@ -46,4 +50,4 @@ export function VisitFilterBar({ filter, onChange }: VisitFilterBarProps) {
       ))}
     </HorizontalScroller>
   );
-}
+});

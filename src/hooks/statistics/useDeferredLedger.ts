@@ -1,8 +1,7 @@
-import { useDeferredValue } from 'react';
-
 import type { Ledger } from '../../domain/ledger';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { useAppSelector } from '../storeHooks';
+import { useValueAfterPaint } from '../useValueAfterPaint';
 
 /**
  * Returns the ledger of `seasonId`. A saved visit reaches it in a background render, so memoised
@@ -10,6 +9,6 @@ import { useAppSelector } from '../storeHooks';
  */
 export function useDeferredLedger(seasonId: string): Ledger {
   const ledger = useAppSelector((state) => selectLedger(state, seasonId));
-  const deferredLedger = useDeferredValue(ledger);
-  return useDeferredValue(seasonId) === seasonId ? deferredLedger : ledger;
+  const deferredLedger = useValueAfterPaint(ledger);
+  return useValueAfterPaint(seasonId) === seasonId ? deferredLedger : ledger;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,13 +12,14 @@ import { sizes, spacing } from '../../config/tokens';
 import type { Visit } from '../../domain/records';
 import type { VisitFilter } from '../../domain/visits/visitList';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { selectDayLedgers } from '../../store/selectors/ledgerSelectors';
 
 export function VisitListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // Deferred, so that updating the list does not delay the frame that confirms a save.
-  const days = useDeferredValue(useAppSelector(selectDayLedgers));
+  const days = useValueAfterPaint(useAppSelector(selectDayLedgers));
   const [filter, setFilter] = useState<VisitFilter>({});
   const [visitsToMerge, setVisitsToMerge] = useState<[Visit, Visit]>();
   const clearFilter = useCallback(() => setFilter({}), []);
