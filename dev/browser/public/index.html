@@ -27,6 +27,7 @@
       /* A phone detaches inactive tabs; in a browser they are only stacked behind the active one. */
       [style*='z-index: -1'] {
         visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>
