@@ -63,6 +63,8 @@ function createNodeProject(displayName, testMatch) {
 }
 
 module.exports = {
+  // The default leaves one core unused, which halves the throughput on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     createNodeProject('unit', ['<rootDir>/{src,dev,functions/src,scripts}/**/*.test.ts']),
