@@ -1,4 +1,4 @@
-import { expect, openApp, test } from './support/fixtures';
+import { expect, focusAmountField, openApp, test } from './support/fixtures';
 
 test('fault case 6: "12,34" as the fare of a custom destination is stored as €12.34', async ({
   page,
@@ -15,6 +15,7 @@ test('fault case 6: "12,34" as the fare of a custom destination is stored as €
   await page.getByTestId('fare-add').click();
   await page.getByTestId('fare-save').click();
   await expect(page.getByText('Enter an amount.')).toBeVisible();
+  await focusAmountField(page.getByTestId('fare-amount-adult'));
   await page.getByTestId('fare-amount-adult').pressSequentially('12,34');
   await page.getByTestId('fare-save').click();
   await expect(page.getByTestId('fare-row')).toContainText('Adult€12.34');

@@ -1,4 +1,4 @@
-import { expect, openApp, test } from './support/fixtures';
+import { expect, focusAmountField, openApp, test } from './support/fixtures';
 import { completeOnboarding, openProfileStep } from './support/onboarding';
 
 test('acceptance check 1: onboarding with Anna, adult, 500 shows €0 saved and €500 to go', async ({
@@ -25,6 +25,7 @@ test('fault case 5: a pass price of 6,50 typed in English is not rewritten and s
   await expect(page.getByRole('alert')).toHaveText(['Please fill this in.', 'Enter an amount.']);
 
   await page.getByTestId('profile-name').fill('Anna');
+  await focusAmountField(priceField);
   await priceField.pressSequentially('6,');
   await expect(priceField).toHaveValue('6,');
   await priceField.pressSequentially('50');

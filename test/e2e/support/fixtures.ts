@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 import { TEST_NOW } from '../../helpers/clock';
 import { setOnlineState } from './onlineState';
@@ -46,3 +46,9 @@ export const test = base.extend({
 });
 
 export { expect };
+
+/** An amount field selects its text in a timer after focus; a key pressed before that would be replaced. */
+export async function focusAmountField(field: Locator) {
+  await field.focus();
+  await field.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+}
