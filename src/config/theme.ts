@@ -44,6 +44,6 @@ export interface AppTheme {
   categoryColors: Record<Category, string>;
 }
 
-declare module 'styled-components/native' {
+declare module 'styled-components/native/core' {
   export interface DefaultTheme extends AppTheme {}
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import type { AppTheme } from '../config/theme';
 

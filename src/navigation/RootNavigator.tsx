@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { BackgroundTasks } from '../components/app/BackgroundTasks';
 import { useAppSelector } from '../hooks/storeHooks';

@@ -1,4 +1,4 @@
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { fontFamilies, radii, spacing } from '../../../src/config/tokens';
 import type { DatePickerProps } from '../../../src/services/datePicker/DatePicker';

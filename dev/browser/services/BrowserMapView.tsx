@@ -1,6 +1,6 @@
 import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { CAMERA_DURATION_MS } from '../../../src/services/map/mapLayers';
 import type { MapViewProps } from '../../../src/services/map/MapView';

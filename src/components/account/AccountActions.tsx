@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { CallableError } from '../../domain/server/CallableError';
 import { useLocalDataRemoval } from '../../hooks/account/useLocalDataRemoval';

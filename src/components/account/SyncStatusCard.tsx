@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { MAX_ACCOUNT_PHOTO_COUNT, MAX_ACCOUNT_RECORD_COUNT } from '../../domain/inputLimits';
 import { useSyncRequest } from '../../hooks/account/useSyncScheduler';

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider } from 'styled-components/native';
+import { ThemeProvider } from 'styled-components/native/core';
 
 import { getTheme } from '../../config/designs';
 import type { Settings } from '../../domain/settings';

@@ -1,6 +1,6 @@
 import { memo, type ComponentType, type Ref } from 'react';
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import {
   CARD_HEIGHT_PIXELS,

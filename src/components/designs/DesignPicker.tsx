@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { DESIGN_NUMBERS, getDesignName, getTheme } from '../../config/designs';
 import { radii, spacing } from '../../config/tokens';

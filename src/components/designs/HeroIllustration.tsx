@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Ellipse, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { getScene, getTheme } from '../../config/designs';
 import { SCENE_HEIGHT, SCENE_WIDTH } from '../../config/designs/artwork/shapes';

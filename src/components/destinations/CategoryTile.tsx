@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { CATEGORY_ICONS } from '../../config/categoryIcons';
 import { radii } from '../../config/tokens';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { getGroundColor } from '../../config/designs';
 import { radii, spacing, textVariants } from '../../config/tokens';

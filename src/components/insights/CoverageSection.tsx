@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { calculateDestinationCoverage } from '../../domain/insights/destinationCoverage';
 import { useAppSelector } from '../../hooks/storeHooks';

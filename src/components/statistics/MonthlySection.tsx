@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BarChart } from 'react-native-gifted-charts';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { buildMonthlySeries } from '../../domain/statistics/chartSeries';
 import { findBestMonth } from '../../domain/statistics/rankings';

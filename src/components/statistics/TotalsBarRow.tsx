@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import type { Category } from '../../domain/enums';
 import type { Totals } from '../../domain/ledger';

@@ -1,4 +1,4 @@
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { fontFamilies, spacing } from '../../config/tokens';
 import { calculateAxisScale } from '../../domain/statistics/chartSeries';

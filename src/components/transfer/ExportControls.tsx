@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useLastBackupText } from '../../hooks/transfer/useLastBackupText';

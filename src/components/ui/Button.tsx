@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import type { ColorToken } from '../../config/theme';
 import { radii, sizes, spacing } from '../../config/tokens';

@@ -1,6 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { Switch, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { sizes, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';

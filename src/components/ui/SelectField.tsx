@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { fontFamilies, sizes, textVariants } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import type { ColorToken } from '../../config/theme';
 import { textVariants, type TextVariant } from '../../config/tokens';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { fontFamilies, sizes, spacing, textVariants } from '../../config/tokens';
 import { Field, useFieldStyles, type FieldProps } from './Field';

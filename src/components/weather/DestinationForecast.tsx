@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { getCoordinates, type Destination } from '../../domain/destinations';
 import type { IsoDate } from '../../domain/isoDate';

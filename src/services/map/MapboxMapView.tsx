@@ -2,7 +2,7 @@ import { Camera, CircleLayer, Images, MapView, ShapeSource, SymbolLayer } from '
 import type { Feature, Position } from 'geojson';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { spacing } from '../../config/tokens';
 import {

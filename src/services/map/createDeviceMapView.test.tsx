@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, render, screen } from '@testing-library/react-native';
-import { ThemeProvider } from 'styled-components/native';
+import { ThemeProvider } from 'styled-components/native/core';
 
 import { getTheme } from '../../config/designs';
 import { createDeviceMapView } from './createDeviceMapView';

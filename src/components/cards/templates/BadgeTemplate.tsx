@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { drawCircle, repeatPath } from '../../../config/designs/artwork/shapes';
 import { HeroIllustration } from '../../designs/HeroIllustration';

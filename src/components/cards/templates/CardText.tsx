@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import type { ColorToken } from '../../../config/theme';
 import { fontFamilies } from '../../../config/tokens';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { arrangeCollage } from '../../../domain/cards/cardDraft';
 import { usePhotoUri } from '../../../hooks/usePhotoUri';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { getGroundColor } from '../../../config/designs';
 import { HeroIllustration } from '../../designs/HeroIllustration';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native/core';
 
 import { drawCircle, getNoise, repeatPath } from '../../../config/designs/artwork/shapes';
 import { HeroIllustration } from '../../designs/HeroIllustration';
