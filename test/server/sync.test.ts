@@ -1,6 +1,7 @@
 import { syncRecords } from '../../functions/src/sync/syncRecords';
 import { SCHEMA_VERSION } from '../../src/domain/records';
 import type { SyncResponse } from '../../src/domain/server/protocol';
+import { callFunction } from '../../src/services/firebase/callFunction';
 import { createVisit } from '../helpers/recordFactories';
 import {
   createAdditionalClient,
@@ -92,6 +93,21 @@ describe.each([
     expect(lastPage).toMatchObject({ cursor: 502, hasMore: false });
     expect([...firstPage.records, ...lastPage.records]).toEqual([...visits, visit]);
   });
+});
+
+test('pageSize lowers the size of a pull page and cannot raise it above 500', async () => {
+  const client = await createSignedInClient();
+  const visits = createVisits(501);
+  await pushRecords(client, visits.slice(0, 500));
+  await pushRecords(client, visits.slice(500), 500);
+  const pullPage = (pageSize: number) =>
+    callFunction(client, 'syncPull', { schemaVersion: SCHEMA_VERSION, cursor: 0, pageSize });
+  expect(await pullPage(2)).toMatchObject({
+    records: visits.slice(0, 2),
+    cursor: 2,
+    hasMore: true,
+  });
+  expect(await pullPage(501)).toMatchObject({ cursor: 500, hasMore: true });
 });
 
 test('a second device of the account receives the records of the first', async () => {

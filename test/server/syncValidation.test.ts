@@ -23,6 +23,7 @@ test.each<[string, string, object]>([
   ['role', 'invalidRequest', { role: 'admin' }],
   ['uid', 'invalidRequest', { uid: 'other' }],
   ['a negative cursor', 'invalidRequest', { cursor: -1 }],
+  ['pageSize 0', 'invalidRequest', { pageSize: 0 }],
   ['records of type string', 'invalidRequest', { records: 'visit' }],
   ['no schemaVersion', 'invalidRequest', { schemaVersion: undefined }],
   ['501 records', 'tooManyRecords', { records: createVisits(501) }],

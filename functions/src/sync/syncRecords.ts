@@ -7,7 +7,7 @@ import { retryOnConflict } from '../retryOnConflict';
 import { planPush } from './planPush';
 import { type ValidatedRecords, validateRecords } from './validateRecords';
 
-const PULL_PAGE_SIZE = 500;
+const MAX_PULL_PAGE_SIZE = 500;
 
 function assertCompatibleRequest(
   { schemaVersion, cursor }: CallableRequest<'syncPull'>,
@@ -61,10 +61,16 @@ async function commitPush(
 }
 
 /** The query ends at `lastSequence`, because an unbounded one can skip records during a commit. */
-async function readPage(store: AccountStore, cursor: number, lastSequence: number) {
+async function readPage(
+  store: AccountStore,
+  request: CallableRequest<'syncPull'>,
+  lastSequence: number,
+) {
+  const { cursor } = request;
+  const pageSize = Math.min(request.pageSize ?? Infinity, MAX_PULL_PAGE_SIZE);
   const entries =
-    cursor < lastSequence ? await store.listRecords(cursor, lastSequence, PULL_PAGE_SIZE) : [];
-  const endSequence = entries[PULL_PAGE_SIZE - 1]?.sequence ?? lastSequence;
+    cursor < lastSequence ? await store.listRecords(cursor, lastSequence, pageSize) : [];
+  const endSequence = entries[pageSize - 1]?.sequence ?? lastSequence;
   return {
     records: entries.map(({ record }) => record),
     endSequence,
@@ -83,7 +89,7 @@ export async function syncRecords(
     store.readEntitlement(),
   ]);
   // The page excludes this push's own writes, which the client already has.
-  const page = await readPage(store, request.cursor, push.previousSequence);
+  const page = await readPage(store, request, push.previousSequence);
   const pageKeys = new Set(page.records.map(getRecordKey));
   return {
     records: [

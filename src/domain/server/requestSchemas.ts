@@ -8,6 +8,8 @@ const syncPullSchema = z.strictObject({
   schemaVersion: z.int().min(1),
   /** The `cursor` of the previous response; 0 on a new device. */
   cursor: z.int().min(0),
+  /** Lowers the number of changes in the response below the server's own limit. */
+  pageSize: z.int().min(1).optional(),
 });
 
 /** Every schema is strict, so a request with `uid`, `role` or `proUnlocked` is refused. */

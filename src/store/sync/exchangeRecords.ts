@@ -1,18 +1,15 @@
-import { MAX_PUSH_RECORD_COUNT } from '../../domain/inputLimits';
 import { SCHEMA_VERSION, type StoredRecord } from '../../domain/records';
 import { getErrorReason } from '../../domain/server/CallableError';
 import type { RecordRejection, SyncResponse } from '../../domain/server/protocol';
 import { selectAccountState } from '../account/accountState';
 import { selectUnreadableKeys } from '../runtimeSlice';
 import type { AppThunk } from '../storeTypes';
+import { adaptPageSize } from './adaptPageSize';
 import { writeEntitlement } from './entitlement';
 import { enqueueAllRecords, listPendingRecords, writeSyncResult } from './syncQueue';
 import { assertSessionActive, type SyncSession, updateSessionState } from './syncSession';
 import { serverReportReceived, taskStatusChanged } from './syncSlice';
 import { enqueueMissingPhotos } from './transferPhotos';
-
-/** After a timeout, a smaller page lets a slow connection make progress. */
-const REDUCED_PAGE_SIZE = 50;
 
 /** Pulls everything again, once per unreadable key, to replace the records that the key held. */
 function resetCursorIfUnreadable(session: SyncSession): AppThunk {
@@ -36,14 +33,19 @@ function exchangePage(
     const request = {
       schemaVersion: SCHEMA_VERSION,
       cursor: selectAccountState(getState()).cursor,
+      pageSize: getState().sync.pageSize,
     };
     const writeCursor = (cursor: number) =>
       dispatch(updateSessionState(session, () => ({ cursor })));
     let response: SyncResponse;
     try {
-      response = await (records.length > 0
-        ? session.callServer('syncPush', { ...request, records })
-        : session.callServer('syncPull', request));
+      response = await dispatch(
+        adaptPageSize(session, () =>
+          records.length > 0
+            ? session.callServer('syncPush', { ...request, records })
+            : session.callServer('syncPull', request),
+        ),
+      );
     } catch (error) {
       if (getErrorReason(error) !== 'invalidCursor') throw error;
       assertSessionActive(getState(), session);
@@ -59,7 +61,10 @@ function exchangePage(
     await dispatch(enqueueMissingPhotos(session, response.missingPhotoIds));
     await dispatch(writeSyncResult(session, acknowledgedRecords, response.records));
     // The cursor is last: an interruption before it only repeats the page.
-    if (response.cursor !== request.cursor) await writeCursor(response.cursor);
+    if (response.cursor !== request.cursor) {
+      await writeCursor(response.cursor);
+      dispatch(taskStatusChanged({ name: 'records', failureCount: 0 }));
+    }
     return response;
   };
 }
@@ -68,12 +73,11 @@ function exchangePage(
 export function exchangeRecords(session: SyncSession): AppThunk {
   return async (dispatch, getState, { repository }) => {
     await dispatch(resetCursorIfUnreadable(session));
-    const hasTimedOut = getState().sync.tasks.records.failure === 'timeout';
-    const pageSize = hasTimedOut ? REDUCED_PAGE_SIZE : MAX_PUSH_RECORD_COUNT;
     const rejections = new Map<StoredRecord, RecordRejection['reason']>();
+    const listNextPage = () => listPendingRecords(repository, rejections, getState().sync.pageSize);
     let completedCount = 0;
     let hasMore = true;
-    let records = listPendingRecords(repository, rejections, pageSize);
+    let records = listNextPage();
 
     while (hasMore || records.length > 0) {
       const response = await dispatch(exchangePage(session, records));
@@ -86,7 +90,7 @@ export function exchangeRecords(session: SyncSession): AppThunk {
       completedCount += response ? records.length + response.records.length : 0;
       const totalCount = hasMore ? null : completedCount + repository.getPendingKeys().size;
       dispatch(taskStatusChanged({ name: 'records', completedCount, totalCount }));
-      records = listPendingRecords(repository, rejections, pageSize);
+      records = listNextPage();
     }
     await dispatch(updateSessionState(session, () => ({ lastSyncAt: Date.now() })));
     dispatch(serverReportReceived({ recordRejections: [...rejections.values()] }));

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { MAX_PUSH_RECORD_COUNT } from '../../domain/inputLimits';
 import type { RecordRejection } from '../../domain/server/protocol';
 
 export type SyncTaskName = 'records' | 'photos' | 'receipt';
@@ -10,7 +11,7 @@ export type PhotoRejectionReason = 'invalidPhoto' | 'photoLimitReached';
 interface TaskStatus {
   isRunning: boolean;
   failure: SyncFailure | null;
-  /** Consecutive failed runs. */
+  /** Failed runs since the last success or progress. */
   failureCount: number;
   completedCount: number;
   /** Null while the server has further pages of unknown number. */
@@ -24,6 +25,12 @@ interface ServerReport {
   unavailablePhotoIds: string[];
 }
 
+interface SyncState extends ServerReport {
+  tasks: Record<SyncTaskName, TaskStatus>;
+  /** The most records that the next request pushes, and the most that it pulls. */
+  pageSize: number;
+}
+
 const IDLE_TASK: TaskStatus = {
   isRunning: false,
   failure: null,
@@ -32,8 +39,9 @@ const IDLE_TASK: TaskStatus = {
   totalCount: 0,
 };
 
-const initialState: ServerReport & { tasks: Record<SyncTaskName, TaskStatus> } = {
+const initialState: SyncState = {
   tasks: { records: IDLE_TASK, photos: IDLE_TASK, receipt: IDLE_TASK },
+  pageSize: MAX_PUSH_RECORD_COUNT,
   recordRejections: [],
   photoRejections: {},
   unavailablePhotoIds: [],
@@ -51,8 +59,12 @@ export const syncSlice = createSlice({
     serverReportReceived(state, action: PayloadAction<Partial<ServerReport>>) {
       Object.assign(state, action.payload);
     },
+    pageSizeChanged(state, action: PayloadAction<number>) {
+      state.pageSize = action.payload;
+    },
     syncStatusReset: () => initialState,
   },
 });
 
-export const { taskStatusChanged, serverReportReceived, syncStatusReset } = syncSlice.actions;
+export const { taskStatusChanged, serverReportReceived, pageSizeChanged, syncStatusReset } =
+  syncSlice.actions;
