@@ -113,6 +113,7 @@ test('denied notifications leave the switch off, and an unknown trip shows an em
   await page.getByRole('button', { name: 'Open settings' }).click();
   await expect(page.getByRole('switch', { name: 'Notifications' })).not.toBeChecked();
   await page.goto('/trips/constructor');
-  await page.getByRole('button', { name: 'All trips' }).click();
-  await expect(page.getByTestId('trip-add')).toBeVisible();
+  await expect(page.getByText('Trip not found')).toBeVisible();
+  await page.getByText('Back', { exact: true }).click();
+  await expect(page.getByTestId('home-add-visit')).toBeVisible();
 });

@@ -127,7 +127,7 @@ export function TripForm({ title, tripId, initialValues, onSaved }: TripFormProp
       <FormTextField
         control={control}
         name="note"
-        label={t('trips.note')}
+        label={t('trips.noteLabel')}
         placeholder={t('trips.notePlaceholder')}
         multiline
         testID="trip-note"

@@ -38,6 +38,15 @@ export const common = defineMessages({
       confirm: 'Discard',
       cancel: 'Keep editing',
     },
+    missingRecord: {
+      destination: 'Destination not found',
+      partnerBonus: 'Discount not found',
+      profile: 'Profile not found',
+      season: 'Season not found',
+      trip: 'Trip not found',
+      visit: 'Visit not found',
+      message: 'It may have been deleted or merged, on this device or another.',
+    },
     tabs: {
       Home: 'Home',
       Visits: 'Visits',
@@ -130,6 +139,16 @@ export const common = defineMessages({
       message: 'Deine Eingaben sind noch nicht gespeichert.',
       confirm: 'Verwerfen',
       cancel: 'Weiter bearbeiten',
+    },
+    missingRecord: {
+      destination: 'Ziel nicht gefunden',
+      partnerBonus: 'Rabatt nicht gefunden',
+      profile: 'Profil nicht gefunden',
+      season: 'Saison nicht gefunden',
+      trip: 'Ausflug nicht gefunden',
+      visit: 'Besuch nicht gefunden',
+      message:
+        'Vielleicht wurde der Eintrag hier oder auf einem anderen Gerät gelöscht oder zusammengeführt.',
     },
     tabs: {
       Home: 'Start',

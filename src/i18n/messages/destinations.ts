@@ -17,8 +17,6 @@ export const destinations = defineMessages({
       title: 'All destinations are hidden',
       message: 'Show them again under Explore with the filter “Hidden”, or add your own.',
     },
-    missing: 'Destination not found',
-    missingHint: 'It may have been deleted on this or another device.',
     custom: 'Own destination',
     hidden: 'Hidden',
     hide: 'Hide destination',
@@ -105,8 +103,6 @@ export const destinations = defineMessages({
       message:
         'Blende sie unter Entdecken mit dem Filter „Ausgeblendet“ wieder ein oder leg ein eigenes an.',
     },
-    missing: 'Ziel nicht gefunden',
-    missingHint: 'Vielleicht wurde der Eintrag auf diesem oder einem anderen Gerät gelöscht.',
     custom: 'Eigenes Ziel',
     hidden: 'Ausgeblendet',
     hide: 'Ziel ausblenden',

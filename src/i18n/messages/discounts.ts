@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const discounts = defineMessages({
   en: {
     title: 'Discount',
-    missing: 'Discount not found',
     search: 'Partner or offer',
     add: 'Add own discount',
     atDestination: 'Partner discounts',
@@ -73,14 +72,13 @@ export const discounts = defineMessages({
       destination: 'Destination (optional)',
       destinationHint: 'The discount then appears at this destination and on its pin.',
       noDestination: 'None',
-      hasRange: 'Only valid for a time',
+      hasRange: 'Limited period',
       validFrom: 'Valid from',
       validTo: 'Valid until',
     },
   },
   de: {
     title: 'Rabatt',
-    missing: 'Rabatt nicht gefunden',
     search: 'Partner oder Angebot',
     add: 'Eigenen Rabatt anlegen',
     atDestination: 'Partnerrabatte',

@@ -28,10 +28,6 @@ export const profiles = defineMessages({
       title: 'Bring the whole family',
       message: 'Log a visit once for everyone, and see whose pass has paid off.',
     },
-    missing: {
-      title: 'This profile no longer exists',
-      message: 'It was deleted or merged. Go back to choose another.',
-    },
     irreversible: 'This cannot be undone.',
     closedSeasons_one: 'This also changes the closed season {{labels}}.',
     closedSeasons_other: 'This also changes the closed seasons {{labels}}.',
@@ -105,10 +101,6 @@ export const profiles = defineMessages({
     promotion: {
       title: 'Nimm die ganze Familie mit',
       message: 'Trag einen Besuch einmal für alle ein und sieh, wessen Ticket sich rentiert.',
-    },
-    missing: {
-      title: 'Dieses Profil gibt es nicht mehr',
-      message: 'Es wurde gelöscht oder zusammengeführt. Geh zurück und wähle ein anderes.',
     },
     irreversible: 'Das lässt sich nicht rückgängig machen.',
     closedSeasons_one: 'Das ändert auch die abgeschlossene Saison {{labels}}.',

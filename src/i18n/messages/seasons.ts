@@ -30,7 +30,6 @@ export const seasons = defineMessages({
       title: 'No season yet',
       message: 'Start a season to log visits and see when your pass has paid off.',
     },
-    missing: { title: 'This season no longer exists', message: 'Go back to choose another.' },
     close: {
       action: 'Close season',
       title: 'Close season {{label}}?',
@@ -117,10 +116,6 @@ export const seasons = defineMessages({
       title: 'Noch keine Saison',
       message:
         'Starte eine Saison, um Besuche einzutragen und zu sehen, wann sich dein Ticket rentiert.',
-    },
-    missing: {
-      title: 'Diese Saison gibt es nicht mehr',
-      message: 'Geh zurück und wähle eine andere.',
     },
     close: {
       action: 'Saison abschließen',

@@ -11,6 +11,7 @@ export const trips = defineMessages({
     chooseDestination: 'Where to?',
     attendees: 'Who is coming?',
     note: 'Note',
+    noteLabel: 'Note (optional)',
     notePlaceholder: 'Meeting point, bus times, what to pack',
     reminder: 'Reminder',
     reminderTime: 'On the day, around 8:00',
@@ -32,11 +33,6 @@ export const trips = defineMessages({
         message: 'Pick a destination and a day. The forecast appears a week before.',
       },
       past: { title: 'No past trips yet', message: 'Trips move here once their day is over.' },
-    },
-    missing: {
-      title: 'Trip not found',
-      message: 'It may have been deleted on another device.',
-      action: 'All trips',
     },
     month: {
       previous: 'Previous month',
@@ -101,6 +97,7 @@ export const trips = defineMessages({
     chooseDestination: 'Wohin geht’s?',
     attendees: 'Wer kommt mit?',
     note: 'Notiz',
+    noteLabel: 'Notiz (optional)',
     notePlaceholder: 'Treffpunkt, Abfahrt, Packliste',
     reminder: 'Erinnerung',
     reminderTime: 'Am Tag selbst, gegen 8 Uhr',
@@ -129,11 +126,6 @@ export const trips = defineMessages({
         title: 'Noch keine vergangenen Ausflüge',
         message: 'Hier findest du Ausflüge, sobald ihr Tag vorbei ist.',
       },
-    },
-    missing: {
-      title: 'Ausflug nicht gefunden',
-      message: 'Vielleicht wurde er auf einem anderen Gerät gelöscht.',
-      action: 'Alle Ausflüge',
     },
     month: {
       previous: 'Voriger Monat',

@@ -6,8 +6,8 @@ import { DestinationSettings } from '../../components/destinations/DestinationSe
 import { DestinationSummary } from '../../components/destinations/DestinationSummary';
 import { EntryLimitSection } from '../../components/destinations/EntryLimitSection';
 import { FareSection } from '../../components/destinations/FareSection';
-import { MissingItemScreen } from '../../components/destinations/MissingItemScreen';
 import { DestinationBonusSection } from '../../components/discounts/DestinationBonusSection';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
@@ -15,6 +15,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useSelectedSeason } from '../../hooks/destinations/useSelectedSeason';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectDestination } from '../../store/selectors/destinationSelectors';
 
@@ -24,9 +25,11 @@ export function DestinationDetailScreen({
 }: RootScreenProps<'DestinationDetail'>) {
   const { t } = useTranslation();
   const { destinationId } = route.params;
-  const destination = useAppSelector((state) => selectDestination(state, destinationId));
+  const destination = useRetainedRecord(
+    useAppSelector((state) => selectDestination(state, destinationId)),
+  );
   const [season, setSeasonId] = useSelectedSeason();
-  if (!destination) return <MissingItemScreen area="destinations" />;
+  if (!destination) return <MissingRecordScreen kind="destination" />;
   return (
     <Screen
       key={destinationId}

@@ -1,5 +1,5 @@
 import { DestinationForm } from '../../components/destinations/DestinationForm';
-import { MissingItemScreen } from '../../components/destinations/MissingItemScreen';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectDestination } from '../../store/selectors/destinationSelectors';
@@ -20,7 +20,7 @@ export function DestinationEditScreen({ route, navigation }: RootScreenProps<'De
   const destination = useAppSelector((state) =>
     selectDestination(state, route.params.destinationId),
   );
-  if (!destination) return <MissingItemScreen area="destinations" />;
+  if (!destination) return <MissingRecordScreen kind="destination" />;
   return (
     <DestinationForm
       key={destination.id}

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MissingItemScreen } from '../../components/destinations/MissingItemScreen';
 import { RemainingCountList } from '../../components/destinations/RemainingCountList';
 import { BonusActions } from '../../components/discounts/BonusActions';
 import { BonusBadges } from '../../components/discounts/BonusBadges';
 import { BonusUseHistory } from '../../components/discounts/BonusUseHistory';
 import { BonusUseSheet } from '../../components/discounts/BonusUseSheet';
 import { DiscountTile } from '../../components/discounts/DiscountTile';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -20,6 +20,7 @@ import { Text } from '../../components/ui/Text';
 import { countRemainingUses } from '../../domain/discounts/bonusUsage';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectBonusUses, selectPartnerBonus } from '../../store/discounts/discountSelectors';
 import { selectToday } from '../../store/runtimeSlice';
@@ -30,11 +31,11 @@ export function DiscountDetailScreen({ route, navigation }: RootScreenProps<'Dis
   const { language } = useFormatters();
   const { bonusId } = route.params;
   const today = useAppSelector(selectToday);
-  const bonus = useAppSelector((state) => selectPartnerBonus(state, bonusId));
+  const bonus = useRetainedRecord(useAppSelector((state) => selectPartnerBonus(state, bonusId)));
   const season = useAppSelector((state) => selectSeasonById(state, bonus?.seasonId));
   const uses = useAppSelector((state) => bonus && selectBonusUses(state, bonus));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!bonus || !season || !uses) return <MissingItemScreen area="discounts" />;
+  if (!bonus || !season || !uses) return <MissingRecordScreen kind="partnerBonus" />;
 
   const isEditable = season.status === 'active';
   const limit = bonus.limitPerSeason;

@@ -1,5 +1,5 @@
-import { MissingItemScreen } from '../../components/destinations/MissingItemScreen';
 import { BonusForm } from '../../components/discounts/BonusForm';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectPartnerBonus } from '../../store/discounts/discountSelectors';
@@ -9,7 +9,7 @@ export function DiscountCreateScreen({ route, navigation }: RootScreenProps<'Dis
   const season = useAppSelector(
     (state) => selectSeasonById(state, route.params?.seasonId) ?? selectCurrentSeason(state),
   );
-  if (!season) return <MissingItemScreen area="discounts" />;
+  if (!season) return <MissingRecordScreen kind="partnerBonus" />;
   return (
     <BonusForm
       season={season}
@@ -21,7 +21,7 @@ export function DiscountCreateScreen({ route, navigation }: RootScreenProps<'Dis
 export function DiscountEditScreen({ route, navigation }: RootScreenProps<'DiscountEdit'>) {
   const bonus = useAppSelector((state) => selectPartnerBonus(state, route.params.bonusId));
   const season = useAppSelector((state) => selectSeasonById(state, bonus?.seasonId));
-  if (!bonus || !season) return <MissingItemScreen area="discounts" />;
+  if (!bonus || !season) return <MissingRecordScreen kind="partnerBonus" />;
   return (
     <BonusForm key={bonus.id} season={season} bonus={bonus} onSaved={() => navigation.goBack()} />
   );

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MissingSeasonView } from '../../components/seasons/MissingSeasonView';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { SeasonPassFields } from '../../components/seasons/SeasonPassFields';
 import { SeasonSettingsFields } from '../../components/seasons/SeasonSettingsFields';
 import { Banner } from '../../components/ui/Banner';
@@ -52,7 +52,7 @@ function SeasonEditForm({ season: { id, label, startDate, endDate } }: { season:
 export function SeasonEditScreen({ route }: RootScreenProps<'SeasonEdit'>) {
   const { t } = useTranslation();
   const season = useAppSelector((state) => selectSeasonById(state, route.params.seasonId));
-  if (!season) return <MissingSeasonView />;
+  if (!season) return <MissingRecordScreen kind="season" />;
   if (season.status === 'active') return <SeasonEditForm key={season.id} season={season} />;
   return (
     <Screen title={t('seasons.edit')}>

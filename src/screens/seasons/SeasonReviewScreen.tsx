@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RenewalCheckCard } from '../../components/insights/RenewalCheckCard';
-import { MissingSeasonView } from '../../components/seasons/MissingSeasonView';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { ReviewHighlights } from '../../components/seasons/ReviewHighlights';
 import { ReviewProfiles } from '../../components/seasons/ReviewProfiles';
 import { ReviewSummary } from '../../components/seasons/ReviewSummary';
@@ -20,7 +20,7 @@ export function SeasonReviewScreen({ navigation, route }: RootScreenProps<'Seaso
   const successor = useAppSelector((state) => season && selectSuccessorSeason(state, season));
   const ledger = useAppSelector((state) => selectLedger(state, seasonId));
   const savings = useAppSelector((state) => selectSavings(state, seasonId));
-  if (!season) return <MissingSeasonView />;
+  if (!season) return <MissingRecordScreen kind="season" />;
 
   return (
     <Screen

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { HelpButton } from '../../components/help/HelpButton';
-import { MissingSeasonView } from '../../components/seasons/MissingSeasonView';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { SeasonDetails } from '../../components/seasons/SeasonDetails';
 import { SeasonListSection } from '../../components/seasons/SeasonListSection';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectCurrentSeason, selectSeasons } from '../../store/selectors/seasonSelectors';
 
@@ -17,20 +18,23 @@ export function SeasonScreen({ navigation, route }: RootScreenProps<'Season'>) {
   const seasons = useAppSelector(selectSeasons);
   const currentSeason = useAppSelector(selectCurrentSeason);
   const requestedId = route.params?.seasonId;
+  const requestedSeason = useRetainedRecord(seasons.find(({ id }) => id === requestedId));
   const headerProps = { title: t('seasons.title'), actions: <HelpButton topic="seasons" /> };
 
   if (requestedId !== undefined) {
-    const season = seasons.find(({ id }) => id === requestedId);
-    if (!season) return <MissingSeasonView />;
+    if (!requestedSeason) return <MissingRecordScreen kind="season" />;
     return (
       <Screen {...headerProps}>
-        <SeasonDetails season={season} onDelete={() => navigation.goBack()} />
+        <SeasonDetails season={requestedSeason} onDelete={() => navigation.goBack()} />
       </Screen>
     );
   }
 
-  const openSeason = (seasonId: string) =>
-    navigation.push(seasonId === currentSeason?.id ? 'SeasonReview' : 'Season', { seasonId });
+  function openSeason(seasonId: string): void {
+    // Unlike `navigate`, `push` would open a second copy on a double tap.
+    if (navigation.isFocused())
+      navigation.push(seasonId === currentSeason?.id ? 'SeasonReview' : 'Season', { seasonId });
+  }
   return (
     <Screen {...headerProps}>
       {currentSeason ? (

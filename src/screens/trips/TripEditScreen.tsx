@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MissingTripView } from '../../components/trips/MissingTripView';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { TripForm } from '../../components/trips/TripForm';
 import { resolveTripProfileIds } from '../../domain/trips/tripRules';
 import { useAppSelector } from '../../hooks/storeHooks';
@@ -14,7 +14,7 @@ export function TripEditScreen({ navigation, route }: RootScreenProps<'TripEdit'
   const { showToast } = useFeedback();
   const trip = useAppSelector((state) => selectTrip(state, route.params.tripId));
   const aliases = useAppSelector(selectProfileAliases);
-  if (!trip) return <MissingTripView />;
+  if (!trip) return <MissingRecordScreen kind="trip" />;
   const { id, destinationId, date, note = '', reminder } = trip;
   const profileIds = resolveTripProfileIds(trip, aliases);
   return (
