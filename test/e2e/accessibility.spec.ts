@@ -14,6 +14,9 @@ test('axe reports no serious or critical finding on any screen', async ({ page }
     await page.goto(path);
     await page.getByRole('heading').first().waitFor();
     expect.soft(await listSeriousViolations(page), path).toEqual([]);
+    // An unknown path opens Home, and an unknown id opens the missing-record screen.
+    await expect.soft(page).toHaveURL(path);
+    await expect.soft(page.getByTestId('missing-record'), path).toBeHidden();
   }
 });
 
