@@ -89,7 +89,13 @@ test('a workbook is explained, and its CSV goes through mapping, a question and 
   await page.getByRole('button', { name: 'Day first' }).click();
   await page.getByTestId('import-assignment').click();
   await page.getByTestId('import-target-search').fill('kuhtai');
-  await page.getByTestId('import-target-sheet').getByRole('button', { name: 'Kühtai' }).click();
+  await page.getByRole('radio', { name: 'Kühtai', checked: false }).click();
+  await page.getByTestId('import-assignment').click();
+  const checkedOptions = page
+    .getByTestId('import-target-sheet')
+    .getByRole('radio', { checked: true });
+  await expect(checkedOptions).toHaveText([/Kühtai/]);
+  await checkedOptions.click();
   await confirmImport(page, '1 visit imported');
   expect(await listStoredRows(page)).toEqual([FAMILY_ROWS[0]]);
 });

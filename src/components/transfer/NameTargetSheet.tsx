@@ -5,7 +5,6 @@ import { createTextSearch } from '../../domain/textSearch';
 import type { NameAssignment } from '../../domain/transfer/csvNames';
 import type { NameTarget } from '../../domain/transfer/csvTypes';
 import type { NameCandidate } from '../../domain/transfer/nameMatching';
-import { Icon } from '../ui/Icon';
 import { ListGroup, ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
@@ -21,14 +20,6 @@ interface NameTargetSheetProps {
   candidates: readonly NameCandidate[];
   onSelect: (target: NameTarget) => void;
   onClose: () => void;
-}
-
-function SelectionMark({ isSelected }: { isSelected: boolean }) {
-  return isSelected ? (
-    <Icon name="checkmark-circle" color="primaryText" />
-  ) : (
-    <Icon name="ellipse-outline" color="textMuted" />
-  );
 }
 
 export function NameTargetSheet({
@@ -57,7 +48,7 @@ export function NameTargetSheet({
             key={action}
             icon={action === 'create' ? 'add' : 'remove'}
             title={action === 'create' ? createLabel : t('data.csv.exclude')}
-            trailing={<SelectionMark isSelected={assignment.action === action} />}
+            isSelected={assignment.action === action}
             onPress={() => onSelect({ action })}
           />
         ))}
@@ -78,7 +69,7 @@ export function NameTargetSheet({
               key={id}
               title={name}
               subtitle={town}
-              trailing={<SelectionMark isSelected={assignment.id === id} />}
+              isSelected={assignment.id === id}
               onPress={() => onSelect({ action: 'match', id })}
             />
           )}

@@ -20,10 +20,21 @@ interface ListRowProps {
   valueText?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
+  /** Makes the row an option of a single choice, with a mark in place of the chevron. */
+  isSelected?: boolean;
   isLocked?: boolean;
   isDestructive?: boolean;
   onPress?: () => void;
   testID?: string;
+}
+
+function TrailingIcon({ isSelected }: Pick<ListRowProps, 'isSelected'>) {
+  if (isSelected === undefined) return <Icon name="chevron-forward" size={18} color="textMuted" />;
+  return isSelected ? (
+    <Icon name="checkmark-circle" color="primaryText" />
+  ) : (
+    <Icon name="ellipse-outline" color="textMuted" />
+  );
 }
 
 export function ListRow({
@@ -33,6 +44,7 @@ export function ListRow({
   leading,
   valueText,
   trailing,
+  isSelected,
   isLocked,
   isDestructive,
   onPress,
@@ -60,11 +72,17 @@ export function ListRow({
         </Text>
       )}
       {isLocked && <LockIcon />}
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textMuted" />)}
+      {trailing ?? (onPress && <TrailingIcon isSelected={isSelected} />)}
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} testID={testID}>
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.row}
+      testID={testID}
+    >
       {content}
     </Touchable>
   ) : (
