@@ -1,8 +1,13 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
+
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 // The first render of a screen includes transforming its modules.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The automatic cleanup first yields to the event loop, where a pending frame would render outside `act`.
+afterEach(cleanupAsync);
 
 // React Query's cache timers would keep the process alive for minutes after the last test.
 timeoutManager.setTimeoutProvider({
