@@ -25,19 +25,14 @@ export function HomeHeader({ season }: { season: Season | undefined }) {
       >
         <Logo size={40} />
         <Column fill gap="none">
-          <Text
-            variant="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
-          >
+          <Text variant="heading" allowFontScaling={false}>
             Gipfelplus
           </Text>
           <Row gap="xxs">
             <Text
               variant="captionStrong"
               color="primaryText"
-              numberOfLines={1}
+              numberOfLines={2}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={1.3}
               style={styles.seasonLabel}

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { spacing } from '../../config/tokens';
+import { sizes, spacing, textVariants } from '../../config/tokens';
 import { estimateRemainingVisits } from '../../domain/insights/remainingVisits';
 import type { Ledger } from '../../domain/ledger';
 import { calculateSavings } from '../../domain/savings';
@@ -16,6 +16,21 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const ICON_SIZE = 18;
+const MAX_FONT_SCALE = 1.8;
+/** Of the longest message at font scale 1. */
+const MAX_TEXT_WIDTH = 250;
+
+/** Reserves a second line whenever the longest message needs it, whichever message is shown. */
+function useLineLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
+  const availableWidth = width - 2 * sizes.screenMargin - spacing.xxs - ICON_SIZE;
+  const lineCount = Math.ceil((MAX_TEXT_WIDTH * textScale) / availableWidth);
+  const textHeight = lineCount * textVariants.captionStrong.lineHeight * textScale;
+  return { lineCount, minHeight: textHeight + 2 * spacing.sm };
+}
+
 const LineContent = memo(function LineContent({
   seasonId,
   ledger,
@@ -26,6 +41,7 @@ const LineContent = memo(function LineContent({
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const showExplanation = useExplanation();
+  const { lineCount, minHeight } = useLineLayout();
   const today = useAppSelector(selectToday);
   const season = useAppSelector((state) => selectSeasonById(state, seasonId));
   const seasonPasses = useAppSelector((state) => selectSeasonPasses(state, seasonId));
@@ -56,24 +72,28 @@ const LineContent = memo(function LineContent({
   }
 
   return (
-    <Touchable onPress={() => showExplanation(getText(), getExplanation())} style={styles.line}>
+    <Touchable
+      onPress={() => showExplanation(getText(), getExplanation())}
+      style={[styles.line, { minHeight }]}
+    >
       <Text
         variant="captionStrong"
         color="primaryText"
-        numberOfLines={1}
+        align="center"
+        numberOfLines={lineCount}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
         testID="home-projection"
       >
         {getText()}
       </Text>
-      <Icon name="information-circle-outline" size={18} color="primaryText" />
+      <Icon name="information-circle-outline" size={ICON_SIZE} color="primaryText" />
     </Touchable>
   );
 });
 
-/** One line whose height does not depend on the visits, so that a save never moves the buttons below it. */
+/** The height does not depend on the visits, so that a save never moves the buttons below it. */
 export function ProjectionLine({ seasonId }: { seasonId: string }) {
   return <LineContent seasonId={seasonId} ledger={useDeferredLedger(seasonId)} />;
 }

@@ -18,9 +18,8 @@ import { selectSelectableProfiles } from '../../store/selectors/profileSelectors
 import { selectSeasonByDate } from '../../store/selectors/seasonSelectors';
 import { Banner } from '../ui/Banner';
 import { HorizontalScroller } from '../ui/Chip';
-import { Column, Row } from '../ui/Layout';
+import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
 import { WeatherCredit } from '../weather/WeatherCredit';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -84,11 +83,9 @@ export function SuggestionSection() {
   const season = useAppSelector((state) => selectSeasonByDate(state, today));
   if (season?.status !== 'active') return null;
   return (
-    <Column testID="suggestions">
-      <Row wrap justify="space-between">
-        <Text variant="subheading" role="heading" aria-level={2}>
-          {t('insights.suggestions.title')}
-        </Text>
+    <Section
+      title={t('insights.suggestions.title')}
+      action={
         <View style={styles.dayControl}>
           <SegmentedControl
             label={t('common.date')}
@@ -100,9 +97,11 @@ export function SuggestionSection() {
             onChange={setDay}
           />
         </View>
-      </Row>
+      }
+      testID="suggestions"
+    >
       <SeasonSuggestions season={season} date={day === 'today' ? today : getWeekendDate(today)} />
-    </Column>
+    </Section>
   );
 }
 

@@ -32,10 +32,10 @@ export const MemoryTile = memo(function MemoryTile({ memory, isWide, testID }: M
     >
       <Photo photoId={memory.photoId} alt="" style={isWide ? styles.widePhoto : styles.photo} />
       <View style={styles.caption}>
-        <Text variant="captionStrong" numberOfLines={1}>
+        <Text variant="captionStrong" numberOfLines={2}>
           {getDestination(memory.destinationId).name}
         </Text>
-        <Text variant="footnote" color="textMuted" numberOfLines={1}>
+        <Text variant="footnote" color="textMuted" numberOfLines={2}>
           {companion ? t('memories.withCompanion', { date, companion }) : date}
         </Text>
       </View>

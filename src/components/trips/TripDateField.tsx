@@ -6,9 +6,9 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useRelativeDayText } from '../../hooks/trips/useRelativeDayText';
 import { useFormatters } from '../../hooks/useFormatters';
 import { selectToday } from '../../store/runtimeSlice';
-import { Chip, HorizontalScroller } from '../ui/Chip';
+import { Chip } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 
 interface TripDateFieldProps {
   value: IsoDate;
@@ -29,7 +29,7 @@ export function TripDateField({ value, onChange }: TripDateFieldProps) {
         onChange={onChange}
         testID="trip-date"
       />
-      <HorizontalScroller>
+      <Row wrap gap="xs">
         {listSuggestedDates(today).map((date, index) => (
           <Chip
             key={date}
@@ -38,7 +38,7 @@ export function TripDateField({ value, onChange }: TripDateFieldProps) {
             onPress={() => onChange(date)}
           />
         ))}
-      </HorizontalScroller>
+      </Row>
     </Column>
   );
 }

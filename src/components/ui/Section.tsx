@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -6,7 +7,7 @@ import { Text } from './Text';
 interface SectionProps {
   title: string;
   subtitle?: string;
-  /** A control at the end of the title line. */
+  /** A control at the end of the title line, or below it when both do not fit. */
   action?: ReactNode;
   children: ReactNode;
   testID?: string;
@@ -15,8 +16,8 @@ interface SectionProps {
 export function Section({ title, subtitle, action, children, testID }: SectionProps) {
   return (
     <Column testID={testID}>
-      <Row>
-        <Column fill gap="none">
+      <Row wrap justify="space-between">
+        <Column gap="none" style={action ? styles.textsBesideAction : styles.texts}>
           <Text variant="subheading" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -32,3 +33,9 @@ export function Section({ title, subtitle, action, children, testID }: SectionPr
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  // The remainder always fits an icon button, so only a wider action can wrap.
+  textsBesideAction: { maxWidth: '77%' },
+});
