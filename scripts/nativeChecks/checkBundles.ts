@@ -7,6 +7,9 @@ import { runExpo } from './runExpo';
 const OUTPUT_DIRECTORY = 'dist';
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/(dev|test|bench|scripts)\/|\/node_modules\/(maplibre-gl|idb-keyval|react-native-web)\//;
+/** Library code that the Metro configuration and the choice of entry points keep out. */
+const UNUSED_SOURCE_PATTERN =
+  /\/(@sentry-internal\/replay|@sentry\/core\/build\/cjs|styled-components\/.*\/features\/|date-fns\/locale\/|@expo\/vector-icons\/build\/Icons|@expo-google-fonts\/\w+\/index)/;
 /** With a global `Buffer`, `@exodus/bytes` assumes a complete `TextDecoder`; Expo's is UTF-8-only. */
 const GLOBAL_BUFFER_PATTERN = /\b(global|globalThis|window|self)\.Buffer\s*(\|\||\?\?)?=(?!=)/;
 
@@ -34,11 +37,13 @@ export function checkBundles(): void {
     };
 
     assert(sources.includes('/src/App.tsx'), `${platform} bundle must contain /src/App.tsx`);
-    const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+    const excludedSources = sources.filter(
+      (source) => DEVELOPMENT_SOURCE_PATTERN.test(source) || UNUSED_SOURCE_PATTERN.test(source),
+    );
     assert.equal(
-      developmentSources.length,
+      excludedSources.length,
       0,
-      `${platform} bundle contains development code: ${developmentSources.join(', ')}`,
+      `${platform} bundle contains development or unused code: ${excludedSources.join(', ')}`,
     );
     const polyfillIndex = sourcesContent.findIndex((code) =>
       GLOBAL_BUFFER_PATTERN.test(code ?? ''),
