@@ -1,8 +1,8 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { z } from 'zod';
 
+import { createSchemaSelector, type RecordSchema } from '../createSchemaSelector';
 import { SCHEMA_VERSION, type StoredRecord } from '../records';
-import { liveRecordSchema, tombstoneSchema } from '../recordSchemas';
 import { ImportError } from './ImportError';
 import { assertRecordCount } from './importLimits';
 import { createTextChunks, type TextChunk } from './textChunks';
@@ -35,9 +35,8 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function parseRecord(value: unknown, index: number): StoredRecord {
-  const isDeleted = typeof value === 'object' && value !== null && 'isDeleted' in value;
-  const result = (isDeleted ? tombstoneSchema : liveRecordSchema).safeParse(value);
+function parseRecord(value: unknown, index: number, schema: RecordSchema): StoredRecord {
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   const path = issue?.code === 'unrecognized_keys' ? [...issue.path, issue.keys[0]] : issue?.path;
@@ -59,5 +58,6 @@ export function parseBackupJson(bytes: Uint8Array): StoredRecord[] {
   if (!Array.isArray(records)) throw new ImportError('notBackup');
   assertRecordCount(records.length);
   if (records.length === 0) throw new ImportError('empty');
-  return records.map(parseRecord);
+  const selectSchema = createSchemaSelector(records.length);
+  return records.map((value, index) => parseRecord(value, index, selectSchema(value)));
 }

@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { createFakeFile } from '../../../dev/fakes/createFakeFilePicker';
 import { createCsv, readBackup, readFixture } from '../../../test/helpers/transfer';
+import { MIN_COMPILED_RECORD_COUNT } from '../createSchemaSelector';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_RECORD_COUNT, MAX_PHOTO_BYTES } from '../inputLimits';
 import { readImportFile } from './readImportFile';
 
@@ -103,11 +104,34 @@ test('a file above MAX_IMPORT_BYTES is refused after reading its signature only'
   expect(readBytes.mock.calls).toEqual([[0, 8]]);
 });
 
-test('an invalid record is reported with its position and field', async () => {
-  const json = createJson({ records: [records[0], { ...records[1], id: '../profile' }] });
-  await expect(readBackup(json)).rejects.toMatchObject({
-    code: 'invalidRecord',
-    details: { position: 2, field: 'id' },
+describe.each([1, MIN_COMPILED_RECORD_COUNT])('after %i valid records', (validCount) => {
+  const validRecords = Array(validCount).fill(records[0]);
+  const visit = records.find((record: object) => 'attendees' in record);
+  const [attendee] = visit.attendees;
+  const readRecords = (...values: unknown[]) =>
+    readBackup(createJson({ records: [...validRecords, ...values] }));
+
+  test('every kind of record is read whole, and titles are trimmed', async () => {
+    const backup = await readRecords(...records, { ...visit, companion: ' Oma ' });
+    expect(backup.records.slice(validCount)).toStrictEqual([
+      ...records,
+      { ...visit, companion: 'Oma' },
+    ]);
+  });
+
+  test.each([
+    ['id', { id: '../profile' }],
+    ['id', { id: 'constructor' }],
+    ['kind', { kind: 'entitlement' }],
+    ['date', { date: '2027-02-29' }],
+    ['proUnlocked', { proUnlocked: true }],
+    ['attendees', { attendees: [attendee, attendee] }],
+    ['attendees.0.savedAmountCents', { attendees: [{ ...attendee, savedAmountCents: 0.5 }] }],
+  ])('an invalid %s is reported with its position', async (field, overrides) => {
+    await expect(readRecords({ ...visit, ...overrides })).rejects.toMatchObject({
+      code: 'invalidRecord',
+      details: { position: validCount + 1, field },
+    });
   });
 });
 

@@ -1,3 +1,4 @@
+import { createSchemaSelector, type RecordSchema } from '../../domain/createSchemaSelector';
 import { retainUnknownAttendees } from '../../domain/profileAliases';
 import {
   invertTransition,
@@ -5,8 +6,7 @@ import {
   type RecordChange,
   type RecordTransition,
 } from '../../domain/recordChanges';
-import { getRecordKey, isLiveVisit, isTombstone, type StoredRecord } from '../../domain/records';
-import { liveRecordSchema, tombstoneSchema } from '../../domain/recordSchemas';
+import { getRecordKey, isLiveVisit, type StoredRecord } from '../../domain/records';
 import type { RecordEntry } from '../../services/storage/recordPages';
 import type { RecordRepository } from '../../services/storage/recordRepository';
 import { unreadableKeysChanged } from '../runtimeSlice';
@@ -39,10 +39,8 @@ export function writeEntries(
 }
 
 /** The JSON round trip drops undefined fields, so the record in memory equals the stored one. */
-function validateRecord(record: StoredRecord): StoredRecord {
-  return (isTombstone(record) ? tombstoneSchema : liveRecordSchema).parse(
-    JSON.parse(JSON.stringify(record)),
-  );
+function validateRecord(record: StoredRecord, schema: RecordSchema): StoredRecord {
+  return schema.parse(JSON.parse(JSON.stringify(record)));
 }
 
 /**
@@ -59,14 +57,20 @@ export function commitChanges(
       writeEntries((state, repository) => {
         const nowMs = Date.now();
         const transitionsByKey = new Map<string, RecordTransition>();
-        for (const change of typeof changes === 'function' ? changes(state) : changes) {
+        const resolvedChanges = typeof changes === 'function' ? changes(state) : changes;
+        const selectSchema = createSchemaSelector(resolvedChanges.length);
+        for (const change of resolvedChanges) {
           const recordKey = getRecordKey(change.record);
           const previous = repository.getRecord(recordKey);
           let next = stampChange(change, previous, nowMs);
           if (isLiveVisit(next) && isLiveVisit(previous)) {
             next = retainUnknownAttendees(next, previous, state.records.tables.profile);
           }
-          if (next) transitionsByKey.set(recordKey, { previous, next: validateRecord(next) });
+          if (next)
+            transitionsByKey.set(recordKey, {
+              previous,
+              next: validateRecord(next, selectSchema(next)),
+            });
         }
         const transitions = [...transitionsByKey.values()];
         assertTransitionsAllowed(state, transitions, exemptions);
