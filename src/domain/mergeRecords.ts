@@ -13,6 +13,13 @@ export interface MergeResult {
   superseded: StoredRecord[];
 }
 
+function compareContent(left: StoredRecord, right: StoredRecord): number {
+  // Most ties are identical copies, which the native serialiser recognises several times faster.
+  return JSON.stringify(left) === JSON.stringify(right)
+    ? 0
+    : compareStrings(stringify(left), stringify(right));
+}
+
 /**
  * Total order over the versions of one record; positive when `left` wins. The newer `updatedAt`
  * wins, then a tombstone, then the greater canonical JSON. A tombstone with `DEFAULT_UPDATED_AT`
@@ -23,7 +30,7 @@ export function compareVersions(left: StoredRecord, right: StoredRecord): number
   return (
     left.updatedAt - right.updatedAt ||
     tombstoneRank * (Number(isTombstone(left)) - Number(isTombstone(right))) ||
-    compareStrings(stringify(left), stringify(right))
+    compareContent(left, right)
   );
 }
 

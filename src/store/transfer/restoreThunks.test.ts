@@ -91,6 +91,20 @@ test('previewRestore counts each outcome, and never offers to revive a merged re
   });
 });
 
+test('an edit between the preview and the restore is kept', async () => {
+  const { store: source } = await createTestStore({ scenario: 'single' });
+  const { store } = await createTestStore({ scenario: 'single' });
+  const visit = createVisit();
+  await source.dispatch(commitChanges([createSaveChange(visit)]));
+  const backup = await readBackup(await captureExport(source, exportJson()));
+  expect(await store.dispatch(previewRestore(backup))).toHaveProperty('counts.added', 1);
+
+  for (const companion of ['Oma', 'Opa'])
+    await store.dispatch(commitChanges([createSaveChange({ ...visit, companion })]));
+  expect(await store.dispatch(restoreBackup(backup))).toHaveProperty('recordCount', 0);
+  expect(getRecordsByKey(store)[`visit:${visit.id}`]).toHaveProperty('companion', 'Opa');
+});
+
 test('a photo that was removed from its visit after the backup is not restored', async () => {
   const { store, services } = await createTestStore({ scenario: 'single' });
   const backup = await readBackup(readFixture('version-1/backup.zip'));

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { MAX_PROFILE_COUNT } from '../../domain/inputLimits';
 import { createSaveChange, stampChange } from '../../domain/recordChanges';
 import {
@@ -11,8 +13,10 @@ import { RuleViolationError } from '../../domain/RuleViolationError';
 import type { Backup } from '../../domain/transfer/readImportFile';
 import { planRestore, type RestoreCounts } from '../../domain/transfer/restorePlan';
 import type { PhotoStorage } from '../../services/photos/PhotoStorage';
+import type { RecordRepository } from '../../services/storage/recordRepository';
 import { StorageWriteError } from '../../services/storage/storageErrors';
 import { writeEntries } from '../records/recordThunks';
+import type { RecordsState } from '../records/recordsReducer';
 import { selectProfiles } from '../selectors/profileSelectors';
 import type { AppThunk, RootState } from '../storeTypes';
 import { createStepCounter, type ProgressListener } from './progress';
@@ -35,6 +39,12 @@ interface RestoreOptions {
   includeDeletedLater?: boolean;
   onProgress?: ProgressListener;
 }
+
+/** Every write replaces `_records`, so the preview's plan is reused until the repository changes. */
+const getRestorePlan = weakMapMemoize(
+  (backup: Backup, repository: RecordRepository, _records: RecordsState) =>
+    planRestore(repository.getRecord, backup.records),
+);
 
 function assertProfileLimit(state: RootState, records: readonly StoredRecord[]): void {
   const profileIds = new Set(selectProfiles(state).map(({ id }) => id));
@@ -59,7 +69,7 @@ async function listAbsentPhotoIds(
 
 export function previewRestore(backup: Backup): AppThunk<Promise<RestorePreview>> {
   return async (_dispatch, getState, { repository, services }) => {
-    const plan = planRestore(repository.getRecord, backup.records);
+    const plan = getRestorePlan(backup, repository, getState().records);
     assertProfileLimit(getState(), plan.acceptedRecords);
     const photoIds = await listAbsentPhotoIds(services.photoStorage, [
       ...plan.acceptedRecords,
@@ -75,8 +85,8 @@ export function restoreBackup(
   backup: Backup,
   { includeDeletedLater, onProgress }: RestoreOptions = {},
 ): AppThunk<Promise<RestoreResult>> {
-  return async (dispatch, _getState, { repository, services: { photoStorage } }) => {
-    const planMerge = () => planRestore(repository.getRecord, backup.records);
+  return async (dispatch, getState, { repository, services: { photoStorage } }) => {
+    const planMerge = () => getRestorePlan(backup, repository, getState().records);
     const plan = planMerge();
     const photoIds = await listAbsentPhotoIds(photoStorage, [
       ...plan.acceptedRecords,
