@@ -22,13 +22,13 @@ const MAX_FONT_SCALE = 1.8;
 const MAX_TEXT_WIDTH = 250;
 
 /** Reserves a second line whenever the longest message needs it, whichever message is shown. */
-function useLineLayout() {
+function useReservedHeight(): number {
   const { width, fontScale } = useWindowDimensions();
   const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const availableWidth = width - 2 * sizes.screenMargin - spacing.xxs - ICON_SIZE;
   const lineCount = Math.ceil((MAX_TEXT_WIDTH * textScale) / availableWidth);
   const textHeight = lineCount * textVariants.captionStrong.lineHeight * textScale;
-  return { lineCount, minHeight: textHeight + 2 * spacing.sm };
+  return textHeight + 2 * spacing.sm;
 }
 
 const LineContent = memo(function LineContent({
@@ -41,7 +41,7 @@ const LineContent = memo(function LineContent({
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const showExplanation = useExplanation();
-  const { lineCount, minHeight } = useLineLayout();
+  const minHeight = useReservedHeight();
   const today = useAppSelector(selectToday);
   const season = useAppSelector((state) => selectSeasonById(state, seasonId));
   const seasonPasses = useAppSelector((state) => selectSeasonPasses(state, seasonId));
@@ -80,8 +80,6 @@ const LineContent = memo(function LineContent({
         variant="captionStrong"
         color="primaryText"
         align="center"
-        numberOfLines={lineCount}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
         testID="home-projection"

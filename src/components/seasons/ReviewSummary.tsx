@@ -22,13 +22,22 @@ export function ReviewSummary({ season, savings, destinationCount }: ReviewSumma
   const { savedAmountCents, passPriceCents, visitCount, roiPercent, hasPass } = savings;
   const balanceCents = savedAmountCents - passPriceCents;
   const figures = [
-    { key: 'visits', valueText: formatNumber(visitCount) },
-    { key: 'destinations', valueText: formatNumber(destinationCount) },
+    {
+      key: 'visits',
+      label: t('cards.visitLabel', { count: visitCount }),
+      valueText: formatNumber(visitCount),
+    },
+    {
+      key: 'destinations',
+      label: t('cards.destinationLabel', { count: destinationCount }),
+      valueText: formatNumber(destinationCount),
+    },
     {
       key: 'roi',
+      label: t('seasons.review.roi'),
       valueText: roiPercent === null ? t('common.notApplicable') : formatSignedPercent(roiPercent),
     },
-  ] as const;
+  ];
   return (
     <Column>
       <HeroPanel
@@ -57,13 +66,13 @@ export function ReviewSummary({ season, savings, destinationCount }: ReviewSumma
         </Text>
       </HeroPanel>
       <Card style={styles.figures}>
-        {figures.map(({ key, valueText }) => (
+        {figures.map(({ key, label, valueText }) => (
           <Column key={key} accessible gap="none" align="center">
             <Text variant="figure" testID={`review-${key}`}>
               {valueText}
             </Text>
             <Text variant="caption" color="textMuted">
-              {t(`seasons.review.${key}`)}
+              {label}
             </Text>
           </Column>
         ))}

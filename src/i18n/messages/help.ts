@@ -98,7 +98,7 @@ export const help = defineMessages({
       limits: {
         question: 'Wie funktionieren Eintrittslimits?',
         answer:
-          'Manche Ziele erlauben nur wenige Eintritte pro Saison. Sie zählen pro Person, in der Reihenfolge, in der du sie eingetragen hast. Einen weiteren Besuch kannst du trotzdem speichern: Er wird als über dem Limit markiert und mit € 0 vorgeschlagen, weil ihn das Ticket nicht abdeckt.\n\nDie Innsbrucker Stadtbäder teilen sich einen Eintritt pro Tag, daher bekommst du beim zweiten einen Hinweis.',
+          'Manche Ziele erlauben nur wenige Eintritte pro Saison. Sie zählen pro Person, in der Reihenfolge, in der du sie eingetragen hast. Einen weiteren Besuch kannst du trotzdem speichern: Er wird als über dem Limit markiert und mit €\u00a00 vorgeschlagen, weil ihn das Ticket nicht abdeckt.\n\nDie Innsbrucker Stadtbäder teilen sich einen Eintritt pro Tag, daher bekommst du beim zweiten einen Hinweis.',
       },
       family: {
         question: 'Wie erfasse ich meine Familie?',

@@ -198,7 +198,7 @@ export const insights = defineMessages({
       ratio: '{{visitedCount}} von {{totalCount}}',
     },
     renewal: {
-      title: 'Verlängerungscheck',
+      title: 'Verlängerungs\u00adcheck',
       question: 'Lohnt sich das nächste Ticket?',
       summary: 'Deine Besuche gegen den nächsten Ticketpreis, pro Person',
       presale: 'Im Oktober läuft der Vorverkauf',

@@ -59,9 +59,12 @@ export const pro = defineMessages({
     feature: {
       family: { title: 'Familienprofile', message: 'Eigene Tarife und Ersparnis für alle' },
       statistics: { title: 'Ausführliche Statistik', message: 'Verlauf, Monate und Top-Ziele' },
-      renewal: { title: 'Verlängerungscheck', message: 'Für wen sich das Ticket wieder lohnt' },
+      renewal: {
+        title: 'Verlängerungs\u00adcheck',
+        message: 'Für wen sich das Ticket wieder lohnt',
+      },
       designs: { title: 'Alle acht Designs', message: 'Jedes in Hell und Dunkel' },
-      calendar: { title: 'Ausflugskalender', message: 'Dein Monat auf einen Blick' },
+      calendar: { title: 'Ausflugs\u00adkalender', message: 'Dein Monat auf einen Blick' },
       notifications: { title: 'Mitteilungen', message: 'Am Ausflugstag und zum Tagestipp' },
       collages: { title: 'Fotocollagen', message: 'Die Saison mit deinen Bildern teilen' },
     },

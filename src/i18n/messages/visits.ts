@@ -162,9 +162,9 @@ export const visits = defineMessages({
     limit: {
       title: 'Limit von {{limit}} pro Saison erreicht',
       message_one:
-        '{{names}} hat hier keinen Eintritt mehr frei. Das Ticket deckt diesen nicht ab, daher zählt er € 0, außer du gibst einen Betrag ein.',
+        '{{names}} hat hier keinen Eintritt mehr frei. Das Ticket deckt diesen nicht ab, daher zählt er €\u00a00, außer du gibst einen Betrag ein.',
       message_other:
-        '{{names}} haben hier keine Eintritte mehr frei. Das Ticket deckt diese nicht ab, daher zählen sie € 0, außer du gibst einen Betrag ein.',
+        '{{names}} haben hier keine Eintritte mehr frei. Das Ticket deckt diese nicht ab, daher zählen sie €\u00a00, außer du gibst einen Betrag ein.',
     },
     duplicate: {
       title: 'Schon eingetragen?',
@@ -199,7 +199,7 @@ export const visits = defineMessages({
       message_other:
         'Die Besuche am {{dates}} liegen jetzt im Limit. Sollen ihre Tarife von zusammen {{amount}} wieder zählen?',
       confirm: 'Tarif übernehmen',
-      cancel: 'Bei € 0 lassen',
+      cancel: 'Bei €\u00a00 lassen',
     },
     repeat: {
       title: 'Wieder dort gewesen?',
@@ -213,9 +213,9 @@ export const visits = defineMessages({
         '{{count}} Eintritt liegt über dem Saisonlimit ({{destinations}}), zählt aber {{amount}}. Das Ticket deckt ihn nicht ab.',
       overLimit_other:
         '{{count}} Eintritte liegen über dem Saisonlimit ({{destinations}}), zählen aber {{amount}}. Das Ticket deckt sie nicht ab.',
-      reset: 'Auf € 0 setzen',
+      reset: 'Auf €\u00a00 setzen',
       keep: 'Betrag behalten',
-      resetDone: 'Eintritte über dem Limit zählen jetzt € 0',
+      resetDone: 'Eintritte über dem Limit zählen jetzt €\u00a00',
       withoutSeason_one: '{{count}} Besuch liegt in keiner Saison und zählt daher in keiner Summe.',
       withoutSeason_other:
         '{{count}} Besuche liegen in keiner Saison und zählen daher in keiner Summe.',
