@@ -1,6 +1,7 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type SpacingToken } from '../../config/tokens';
+import { memoizeStyle } from './memoizeStyle';
 
 interface LayoutProps extends ViewProps {
   gap?: SpacingToken;
@@ -10,17 +11,26 @@ interface LayoutProps extends ViewProps {
   fill?: boolean;
 }
 
+const getFlexStyle = memoizeStyle(
+  (
+    flexDirection: 'column' | 'row',
+    gap: SpacingToken,
+    alignItems: LayoutProps['align'],
+    justifyContent: LayoutProps['justify'],
+    fill?: boolean,
+    wrap?: boolean,
+  ) => ({
+    flexDirection,
+    gap: spacing[gap],
+    alignItems,
+    justifyContent,
+    flex: fill ? 1 : undefined,
+    flexWrap: wrap ? 'wrap' : undefined,
+  }),
+);
+
 export function Column({ gap = 'sm', align, justify, fill, style, ...props }: LayoutProps) {
-  return (
-    <View
-      style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
-        fill && styles.fill,
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <View style={[getFlexStyle('column', gap, align, justify, fill), style]} {...props} />;
 }
 
 export function Row({
@@ -32,22 +42,5 @@ export function Row({
   style,
   ...props
 }: LayoutProps & { wrap?: boolean }) {
-  return (
-    <View
-      style={[
-        styles.row,
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
-        fill && styles.fill,
-        wrap && styles.wrap,
-        style,
-      ]}
-      {...props}
-    />
-  );
+  return <View style={[getFlexStyle('row', gap, align, justify, fill, wrap), style]} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  fill: { flex: 1 },
-  wrap: { flexWrap: 'wrap' },
-});

@@ -1,8 +1,9 @@
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
 import type { ColorToken } from '../../config/theme';
 import { textVariants, type TextVariant } from '../../config/tokens';
+import { memoizeStyle } from './memoizeStyle';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -10,7 +11,13 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-const variantStyles = StyleSheet.create(textVariants);
+const getTextStyle = memoizeStyle(
+  (variant: TextVariant, color: string, textAlign: TextProps['align']) => ({
+    ...textVariants[variant],
+    color,
+    textAlign,
+  }),
+);
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
@@ -18,7 +25,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     <NativeText
       // Text that is already large scales less, as in the platforms' own type ramps.
       maxFontSizeMultiplier={textVariants[variant].fontSize >= 24 ? 1.3 : 2}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[getTextStyle(variant, colors[color], align), style]}
       {...props}
     />
   );
