@@ -43,6 +43,7 @@ function SegmentHeader({
           tabName === 'Visits' && (
             <IconButton
               icon="add"
+              variant="filled"
               label={t('home.addVisit')}
               onPress={() => navigation.navigate('VisitCreate')}
             />

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
-import { HelpButton } from '../help/HelpButton';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -19,25 +18,22 @@ export function SummaryCard({ season, profileId, savings }: StatisticsScope) {
   const price = formatAmount(savings.passPriceCents);
   return (
     <Card>
-      <Row align="flex-start" gap="none">
-        <Column fill gap="none">
-          <Text variant="captionStrong" color="textMuted">
-            {t('statistics.saved')}
-          </Text>
-          <Text
-            variant="display"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            testID="statistics-saved-total"
-          >
-            {saved}
-          </Text>
-          <Text variant="captionStrong" color={breakEvenDate ? 'success' : 'primaryText'}>
-            {getBreakEvenText(savings)}
-          </Text>
-        </Column>
-        <HelpButton topic="savings" />
-      </Row>
+      <Column gap="none">
+        <Text variant="captionStrong" color="textMuted">
+          {t('statistics.saved')}
+        </Text>
+        <Text
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          testID="statistics-saved-total"
+        >
+          {saved}
+        </Text>
+        <Text variant="captionStrong" color={breakEvenDate ? 'success' : 'primaryText'}>
+          {getBreakEvenText(savings)}
+        </Text>
+      </Column>
       <Row wrap gap="xs" align="stretch">
         <FigureTile
           label={t('statistics.roi')}

@@ -9,7 +9,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   /** The accessible name. */
   label: string;
   color?: ColorToken;
-  variant?: 'outline' | 'plain';
+  variant?: 'outline' | 'plain' | 'filled';
 }
 
 export function IconButton({
@@ -22,12 +22,8 @@ export function IconButton({
 }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      style={[styles.base, variant === 'outline' && styles.outline, style]}
-      {...props}
-    >
-      <Icon name={icon} color={color} />
+    <Touchable aria-label={label} style={[styles.base, styles[variant], style]} {...props}>
+      <Icon name={icon} color={variant === 'filled' ? 'onAccent' : color} />
     </Touchable>
   );
 }
@@ -35,4 +31,6 @@ export function IconButton({
 const useStyles = createStyleHook(({ colors }) => ({
   base: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
   outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  plain: {},
+  filled: { backgroundColor: colors.accent },
 }));

@@ -113,10 +113,6 @@ export const visits = defineMessages({
       noMatchMessage: 'None of your visits fits this filter.',
       clearFilter: 'Show all visits',
     },
-    notFound: {
-      title: 'Visit not found',
-      message: 'It was deleted or merged, perhaps on another device.',
-    },
   },
   de: {
     title: 'Besuch',
@@ -231,10 +227,6 @@ export const visits = defineMessages({
       noMatchTitle: 'Keine passenden Besuche',
       noMatchMessage: 'Keiner deiner Besuche passt zu diesem Filter.',
       clearFilter: 'Alle Besuche anzeigen',
-    },
-    notFound: {
-      title: 'Besuch nicht gefunden',
-      message: 'Er wurde gelöscht oder zusammengeführt, vielleicht auf einem anderen Gerät.',
     },
   },
 });

@@ -32,7 +32,7 @@ export function StatisticsScreen() {
     <Screen
       isTabRoot
       title={t('common.tabs.Statistics')}
-      actions={<HelpButton topic="roi" />}
+      actions={<HelpButton topic="savings" />}
       testID="statistics-screen"
     >
       {(seasonCount > 1 || profiles.length > 1) && (

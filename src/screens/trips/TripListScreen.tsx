@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TripList } from '../../components/trips/TripList';
 import { TripMonthView } from '../../components/trips/TripMonthView';
@@ -10,7 +10,6 @@ import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { sizes, spacing } from '../../config/tokens';
-import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
@@ -23,7 +22,6 @@ type TripView = (typeof VIEWS)[number];
 export function TripListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
   const { isLocked, runWithPro } = useProGate();
   const plannedTrips = useAppSelector(selectPlannedTrips);
   const shareTrips = useAsyncHandler(useIcsSharing());
@@ -48,9 +46,7 @@ export function TripListScreen() {
           <IconButton
             label={t('trips.plan')}
             icon="add"
-            variant="plain"
-            color="onAccent"
-            style={styles.addButton}
+            variant="filled"
             onPress={() => navigation.navigate('TripCreate')}
             testID="trip-add"
           />
@@ -76,7 +72,6 @@ export function TripListScreen() {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  addButton: { backgroundColor: colors.accent },
+const styles = StyleSheet.create({
   segments: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
-}));
+});

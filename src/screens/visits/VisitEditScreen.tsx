@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoPreview } from '../../components/photos/PhotoPreview';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ClosedSeasonBanner } from '../../components/visits/ClosedSeasonBanner';
@@ -15,6 +14,7 @@ import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import { useVisitCommit } from '../../hooks/visits/useVisitCommit';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectVisit } from '../../store/selectors/ledgerSelectors';
@@ -27,9 +27,9 @@ export function VisitEditScreen({ navigation, route }: RootScreenProps<'VisitEdi
   const { requestConfirmation } = useFeedback();
   const getDestination = useDestinationLookup();
   const commitVisit = useVisitCommit();
-  // Keeps the form on screen during the exit transition that follows a deletion.
-  const [deletedVisit, setDeletedVisit] = useState<Visit>();
-  const visit = useAppSelector((state) => selectVisit(state, route.params.visitId)) ?? deletedVisit;
+  const visit = useRetainedRecord(
+    useAppSelector((state) => selectVisit(state, route.params.visitId)),
+  );
   const season = useAppSelector((state) => visit && selectSeasonByDate(state, visit.date));
 
   const confirmDeletion = useAsyncHandler(
@@ -44,7 +44,6 @@ export function VisitEditScreen({ navigation, route }: RootScreenProps<'VisitEdi
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      setDeletedVisit(target);
       await commitVisit(deleteVisit(target.id), {
         message: t('visits.delete.done'),
         changedVisit: target,
@@ -56,17 +55,7 @@ export function VisitEditScreen({ navigation, route }: RootScreenProps<'VisitEdi
     },
   );
 
-  if (!visit) {
-    return (
-      <Screen title={t('visits.title')}>
-        <EmptyState
-          icon="trail-sign-outline"
-          title={t('visits.notFound.title')}
-          message={t('visits.notFound.message')}
-        />
-      </Screen>
-    );
-  }
+  if (!visit) return <MissingRecordScreen kind="visit" />;
   if (season?.status === 'closed') {
     return (
       <Screen title={t('visits.title')}>
