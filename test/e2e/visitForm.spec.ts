@@ -127,3 +127,19 @@ test('a date in no season is refused, and the form is priced after the season is
   await page.getByTestId('tab-Visits').click();
   await expect(page.getByTestId('visit-row')).toHaveText(/1 Feb.*with Oma.*€63/);
 });
+
+test('a double tap on a destination changes nothing in the form that it opens', async ({
+  page,
+}) => {
+  await openApp(page, '/visits/new', { scenario: 'family' });
+  const row = page.getByTestId('destination-row').filter({ hasText: 'Axamer Lizum' });
+  await row.click();
+  const { x, y, width, height } = await page
+    .getByRole('radio', { name: 'Yesterday' })
+    .boundingBox();
+
+  await page.reload();
+  await row.waitFor();
+  await page.mouse.dblclick(x + width / 2, y + height / 2);
+  await expect(page.getByRole('radio', { name: 'Today' })).toBeChecked();
+});

@@ -2,6 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
+import { usePressHandler } from '../../hooks/usePressHandler';
+
 interface OverlayProps {
   /** The accessible name. */
   label: string;
@@ -15,6 +17,7 @@ interface OverlayProps {
 /** A modal layer that closes on a backdrop press and on the system's back action. */
 export function Overlay({ label, justify, isInline, onClose, children }: OverlayProps) {
   const { colors } = useTheme();
+  const handleBackdropPress = usePressHandler(onClose);
   useEffect(() => {
     if (isInline) Keyboard.dismiss();
   }, [isInline]);
@@ -27,7 +30,7 @@ export function Overlay({ label, justify, isInline, onClose, children }: Overlay
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
         {children}

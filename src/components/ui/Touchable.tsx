@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import { sizes } from '../../config/tokens';
+import { usePressHandler } from '../../hooks/usePressHandler';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -15,10 +16,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** Base of every control: button role, minimum target size and pressed feedback. */
 export function Touchable({ style, onPress, ...props }: TouchableProps) {
+  const handlePress = usePressHandler(onPress);
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,
