@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -18,13 +17,14 @@ export function parseIsoDate(date: IsoDate): Date {
   return parseISO(date);
 }
 
+/** `Date.parse` reads a date without a time as UTC, where every day has the same length. */
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
-  return formatIsoDate(addDays(parseIsoDate(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function getIsoMonth(date: IsoDate): IsoMonth {
