@@ -22,6 +22,9 @@ import { CardList } from './CardList';
 import { MonthCalendar } from './MonthCalendar';
 import { TripCard } from './TripCard';
 
+/** The heading and the cards that fit below the grid. */
+const FIRST_FRAME_ITEM_COUNT = 3;
+
 function DayHeading({ date, isEmpty }: { date: IsoDate; isEmpty: boolean }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -65,6 +68,7 @@ export function TripMonthView() {
   const records = [...trips, ...visits];
   return (
     <CardList
+      initialNumToRender={FIRST_FRAME_ITEM_COUNT}
       data={[date, ...records]}
       keyExtractor={(item) => (typeof item === 'string' ? item : getRecordKey(item))}
       renderItem={({ item }) => {

@@ -6,6 +6,7 @@ import { ReviewHighlights } from '../../components/seasons/ReviewHighlights';
 import { ReviewProfiles } from '../../components/seasons/ReviewProfiles';
 import { ReviewSummary } from '../../components/seasons/ReviewSummary';
 import { Button } from '../../components/ui/Button';
+import { DeferredContent } from '../../components/ui/DeferredContent';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import type { RootScreenProps } from '../../navigation/routeTypes';
@@ -56,8 +57,10 @@ export function SeasonReviewScreen({ navigation, route }: RootScreenProps<'Seaso
         startDate={season.startDate}
         breakEvenDate={savings.breakEvenDate}
       />
-      <ReviewProfiles seasonId={seasonId} />
-      <RenewalCheckCard seasonId={seasonId} />
+      <DeferredContent>
+        <ReviewProfiles seasonId={seasonId} />
+        <RenewalCheckCard seasonId={seasonId} />
+      </DeferredContent>
     </Screen>
   );
 }
