@@ -24,10 +24,17 @@
         height: 100%;
         overflow: hidden;
       }
-      /* A phone detaches inactive tabs; in a browser they are only stacked behind the active one. */
-      [style*='z-index: -1'] {
-        visibility: hidden;
+      /*
+       * A phone detaches an inactive screen and keeps its layout. In a browser, the tabs only stack it
+       * behind the active one, and the stack discards its layout. These rules match the phone.
+       */
+      #root [style*='z-index: -1'],
+      #root div[style='display: none;'] {
+        display: flex !important;
         content-visibility: hidden;
+      }
+      #root div[style='display: none;'] > * {
+        visibility: inherit !important;
       }
     </style>
   </head>
