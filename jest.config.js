@@ -21,6 +21,7 @@ const UNTRANSPILED_PACKAGES = [
   'is-network-error',
   'yocto-queue',
   'match-sorter',
+  'ensure-string',
   'geolib',
   'nanoid',
 ];
@@ -58,7 +59,10 @@ function createNodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     testMatch,
     testPathIgnorePatterns: ['/node_modules/', '/createDevice'],
-    setupFiles: ['<rootDir>/test/helpers/setupPropertyTests.ts'],
+    setupFiles: [
+      '<rootDir>/test/helpers/setupPropertyTests.ts',
+      '<rootDir>/test/helpers/setupTextDecoder.ts',
+    ],
   };
 }
 

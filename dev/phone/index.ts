@@ -1,4 +1,4 @@
-import '../../src/services/cryptoPolyfill';
+import '../../src/services/polyfills';
 
 import { registerRootComponent } from 'expo';
 

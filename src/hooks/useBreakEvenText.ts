@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Savings } from '../domain/savings';
 import { useFormatters } from './useFormatters';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that states the remaining amount or the break-even date. */
 export function useBreakEvenText(): (savings: Savings) => string {

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Destination } from '../domain/destinations';
 import { selectDestinationsById } from '../store/selectors/destinationSelectors';
 import { useAppSelector } from './storeHooks';
+import { useTranslation } from './useTranslation';
 
 /** The lookup returns a placeholder for a destination that another device deleted. */
 export function useDestinationLookup(): (destinationId: string) => Destination {

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from './useFeedback';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that asks whether to discard unsaved input. */
 export function useDiscardConfirmation(): () => Promise<boolean> {

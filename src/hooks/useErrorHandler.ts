@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RuleViolationError } from '../domain/RuleViolationError';
 import { StorageWriteError } from '../services/storage/storageErrors';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useServices';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that translates an error for the user and reports it if it is unexpected. */
 export function useErrorMessage(): (error: unknown) => string {

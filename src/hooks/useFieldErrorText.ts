@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { FieldErrorCode } from '../domain/formSchemas';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that translates the `message` of a form issue; see `FieldErrorCode`. */
 export function useFieldErrorText(): (issueMessage: string | undefined) => string | undefined {

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { useFeedback } from './useFeedback';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that opens a URL in another app and reports a failure as a toast. */
 export function useOpenUrl(): (url: string) => void {

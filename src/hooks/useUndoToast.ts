@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RecordChange } from '../domain/recordChanges';
 import { commitChanges } from '../store/records/recordThunks';
 import { useAppDispatch } from './storeHooks';
 import { useErrorHandler } from './useErrorHandler';
 import { useFeedback } from './useFeedback';
+import { useTranslation } from './useTranslation';
 
 /** Returns a function that confirms a commit and offers to apply the `undoChanges` it resolved with. */
 export function useUndoToast(): (message: string, undoChanges: RecordChange[]) => void {

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../components/ui/Icon';
@@ -8,6 +7,7 @@ import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { radii, sizes, spacing } from '../config/tokens';
 import { createStyleHook } from '../hooks/createStyleHook';
+import { useTranslation } from '../hooks/useTranslation';
 import type { TabParamList } from './routeTypes';
 
 export const TAB_BAR_BOTTOM_MARGIN = spacing.xs;

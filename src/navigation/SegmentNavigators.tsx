@@ -3,13 +3,13 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../components/ui/IconButton';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { sizes } from '../config/tokens';
+import { useTranslation } from '../hooks/useTranslation';
 import { DestinationListScreen } from '../screens/destinations/DestinationListScreen';
 import { DiscountListScreen } from '../screens/discounts/DiscountListScreen';
 import { MapScreen } from '../screens/map/MapScreen';

@@ -45,7 +45,7 @@ const DEFERRED_FEATURES: DeferredFeature[] = [
   {
     markers: {
       papaparse: 'UndetectableDelimiter',
-      chardet: 'ISO-2022-KR',
+      ensureString: 'blob must be a string',
       fflate: 'invalid zip data',
       csvVocabulary: 'Besuchsdatum',
     },

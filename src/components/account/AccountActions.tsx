@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
@@ -9,6 +8,7 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deleteAccount, type LocalDataChoice } from '../../store/account/accountThunks';
 import { endSession } from '../../store/account/sessionThunks';
 import type { SyncSession } from '../../store/sync/syncSession';

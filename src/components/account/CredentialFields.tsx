@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   type AuthMode,
   type Credentials,
   MIN_PASSWORD_LENGTH,
 } from '../../domain/account/credentialSchemas';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 

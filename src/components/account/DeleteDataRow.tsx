@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLocalDataRemoval } from '../../hooks/account/useLocalDataRemoval';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsSignedIn } from '../../store/account/accountState';
 import { ListRow } from '../ui/ListRow';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useSyncSummary } from '../../hooks/account/useSyncSummary';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectAccountState } from '../../store/account/accountState';
 import { ListRow } from '../ui/ListRow';
 import { SYNC_ICONS } from './syncIcons';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native/core';
 
 import { MAX_ACCOUNT_PHOTO_COUNT, MAX_ACCOUNT_RECORD_COUNT } from '../../domain/inputLimits';
 import { useSyncRequest } from '../../hooks/account/useSyncScheduler';
 import { useSyncSummary } from '../../hooks/account/useSyncSummary';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,13 +1,13 @@
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native/core';
 
 import { getTheme } from '../../config/designs';
 import type { Settings } from '../../domain/settings';
 import { FormattersContext } from '../../hooks/useFormatters';
+import { TranslationContext } from '../../hooks/useTranslation';
 import { createI18n } from '../../i18n/createI18n';
 import { formattersByLanguage } from '../../i18n/formatters';
 
@@ -30,9 +30,9 @@ export function AppearanceProvider({
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.mode === 'dark' ? 'light' : 'dark'} />
-      <I18nextProvider i18n={i18n}>
+      <TranslationContext value={i18n}>
         <FormattersContext value={formattersByLanguage[language]}>{children}</FormattersContext>
-      </I18nextProvider>
+      </TranslationContext>
     </ThemeProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../ui/EmptyState';
 import { AppearanceProvider } from './AppearanceProvider';
 

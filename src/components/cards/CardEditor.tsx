@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/tokens';
@@ -8,6 +7,7 @@ import type { Season } from '../../domain/records';
 import { useCardDraft } from '../../hooks/cards/useCardDraft';
 import { useCardExport, type ExportTarget } from '../../hooks/cards/useCardExport';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SeasonChips } from '../seasons/SeasonChips';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../config/tokens';
@@ -9,6 +8,7 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Photo } from '../photos/Photo';
 import { Banner } from '../ui/Banner';
 import { Section } from '../ui/Section';

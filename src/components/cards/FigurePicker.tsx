@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   hasPrivateFigures,
   toggleFigure,
@@ -7,6 +5,7 @@ import {
 } from '../../domain/cards/cardDraft';
 import type { SeasonCardFigure } from '../../domain/enums';
 import { useFigureTexts } from '../../hooks/cards/useCardContent';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Layout';
 import { ListGroup, SwitchRow } from '../ui/ListRow';

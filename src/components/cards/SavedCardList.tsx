@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { areDraftsEqual, type CardDraft } from '../../domain/cards/cardDraft';
 import { createDeleteChange } from '../../domain/recordChanges';
 import type { Season, SeasonCard } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectSeasonCards } from '../../store/cards/seasonCards';
 import { commitChanges } from '../../store/records/recordThunks';

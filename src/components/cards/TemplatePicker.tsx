@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { COLLAGE_TEMPLATE, TEMPLATE_NAMES, type CardDraft } from '../../domain/cards/cardDraft';
 import type { Season } from '../../domain/records';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { HorizontalScroller } from '../ui/Chip';
 import { CardThumbnail } from './CardThumbnail';
 

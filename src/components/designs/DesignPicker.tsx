@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
@@ -8,6 +7,7 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateSettings } from '../../store/device/settings';
 import { playSelectionHaptic } from '../ui/haptics';
 import { Icon } from '../ui/Icon';

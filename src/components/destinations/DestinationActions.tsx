@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { getCoordinates, type Destination } from '../../domain/destinations';
 import { useOpenRoute } from '../../hooks/destinations/useOpenRoute';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Row } from '../ui/Layout';
 import { ActionTile } from './ActionTile';
 

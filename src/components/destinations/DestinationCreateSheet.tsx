@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDestinationForm } from '../../hooks/destinations/useDestinationForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormSheet } from '../forms/FormSheet';
 import { Button } from '../ui/Button';
 import { DestinationFields } from './DestinationFields';

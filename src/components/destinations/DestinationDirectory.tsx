@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../config/tokens';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { DestinationList } from './DestinationList';

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '../../config/categoryIcons';
 import { CATEGORIES } from '../../domain/enums';
 import type { DestinationFormControl } from '../../hooks/destinations/useDestinationForm';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormTextField } from '../forms/FormTextField';
 import { PositionField } from '../map/PositionField';
 import { Chip } from '../ui/Chip';

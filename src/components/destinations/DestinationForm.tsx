@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { catalog } from '../../data/catalog';
 import { createDestinationFormValues } from '../../domain/explore/destinationForm';
 import {
@@ -7,6 +5,7 @@ import {
   type DestinationFormOptions,
 } from '../../hooks/destinations/useDestinationForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormTextField } from '../forms/FormTextField';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';

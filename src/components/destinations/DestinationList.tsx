@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -9,6 +8,7 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { useDestinationFilter } from '../../hooks/destinations/useDestinationFilter';
 import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { VirtualList } from '../ui/VirtualList';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { catalog as bundledCatalog } from '../../data/catalog';
 import type { Destination } from '../../domain/destinations';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../ui/Banner';
 
 function hasCatalogPosition({ id, lat, lng }: Destination): boolean {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../config/tokens';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectRecentDestinations } from '../../store/destinations/exploreSelectors';
 import { Button } from '../ui/Button';
 import { HorizontalScroller } from '../ui/Chip';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isInOperatingPeriod, type Coordinates, type Destination } from '../../domain/destinations';
 import { calculateDistanceMeters } from '../../domain/explore/distance';
@@ -7,6 +6,7 @@ import { findDefaultProduct } from '../../domain/productOptions';
 import { useDistanceText } from '../../hooks/destinations/useDistanceText';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCurrentLedger } from '../../store/destinations/exploreSelectors';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectProductOptions } from '../../store/selectors/destinationSelectors';

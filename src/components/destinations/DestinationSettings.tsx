@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Destination } from '../../domain/destinations';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import {
   deleteDestination,

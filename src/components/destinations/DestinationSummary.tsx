@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Destination } from '../../domain/destinations';
 import { calculateDistanceMeters } from '../../domain/explore/distance';
 import { useDistanceText } from '../../hooks/destinations/useDistanceText';
 import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCurrentLedger } from '../../store/destinations/exploreSelectors';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Layout';

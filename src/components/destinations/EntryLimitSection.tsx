@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Destination } from '../../domain/destinations';
 import { countRemainingEntries } from '../../domain/entryLimits';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCurrentLedger } from '../../store/destinations/exploreSelectors';
 import { HelpButton } from '../help/HelpButton';
 import { Section } from '../ui/Section';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -8,6 +7,7 @@ import { groupByKey } from '../../domain/groupByKey';
 import type { ProductOption } from '../../domain/productOptions';
 import { useFareText } from '../../hooks/destinations/useFareText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';

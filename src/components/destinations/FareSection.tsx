@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getPeriod, type Destination } from '../../domain/destinations';
 import type { ProductOption } from '../../domain/productOptions';
 import type { Season } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectFareResetChanges } from '../../store/destinations/exploreSelectors';
 import { commitChanges } from '../../store/records/recordThunks';

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TICKET_TYPES, type Period, type Product } from '../../domain/enums';
@@ -13,6 +12,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deleteProduct, saveProduct } from '../../store/destinations/destinationThunks';
 import { FormSheet } from '../forms/FormSheet';
 import { FormTextField } from '../forms/FormTextField';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { CATEGORY_ICONS } from '../../config/categoryIcons';
 import type { FilterSelection } from '../../hooks/destinations/useDestinationFilter';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../ui/Chip';
 
 const FILTER_ICONS = { ...CATEGORY_ICONS, all: undefined, hidden: 'eye-off' } as const;

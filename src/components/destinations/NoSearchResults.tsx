@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { sizes } from '../../config/tokens';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ProductOption } from '../../domain/productOptions';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 
 /** Links to the source of the first catalog fare in `options`; renders nothing without one. */

@@ -1,11 +1,11 @@
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { PERIODS, PRODUCTS } from '../../domain/enums';
 import type { FareScope } from '../../domain/explore/fareChanges';
 import type { FareFormValues, FareInput } from '../../domain/explore/fareForm';
 import { getProductKey } from '../../domain/productOptions';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProductOptions } from '../../store/selectors/destinationSelectors';
 import { FormTextField } from '../forms/FormTextField';
 import { Banner } from '../ui/Banner';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { Card } from '../ui/Card';

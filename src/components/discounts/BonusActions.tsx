@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { PartnerBonus } from '../../domain/discounts/partnerBonuses';
 import type { RecordChange } from '../../domain/recordChanges';
@@ -7,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectBonusResets, selectBonusUses } from '../../store/discounts/discountSelectors';
 import { deleteBonus } from '../../store/discounts/discountThunks';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { findOverLimitUseIds, getValidity } from '../../domain/discounts/bonusUsage';
 import type { PartnerBonus } from '../../domain/discounts/partnerBonuses';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectBonusUses } from '../../store/discounts/discountSelectors';
 import { selectToday } from '../../store/runtimeSlice';
 import { Badge } from '../ui/Badge';

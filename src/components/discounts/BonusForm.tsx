@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { bonusFormSchema } from '../../domain/discounts/bonusForms';
 import type { PartnerBonus } from '../../domain/discounts/partnerBonuses';
@@ -11,6 +10,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveBonus } from '../../store/discounts/discountThunks';
 import { DestinationPicker } from '../destinations/DestinationPicker';
 import { FormTextField } from '../forms/FormTextField';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../config/tokens';
@@ -13,6 +12,7 @@ import type { Season } from '../../domain/records';
 import { createTextSearch } from '../../domain/textSearch';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   selectPartnerBonuses,
   selectSeasonBonusUses,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { BonusFormValues, BonusInput } from '../../domain/discounts/bonusForms';
 import type { Season } from '../../domain/records';
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormTextField } from '../forms/FormTextField';
 import { AmountField } from '../ui/AmountField';
 import { DateField } from '../ui/DateField';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { sumUseAmountCents } from '../../domain/discounts/bonusUsage';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSeasonBonusUses } from '../../store/discounts/discountSelectors';
 import { HelpButton } from '../help/HelpButton';
 import { Card } from '../ui/Card';

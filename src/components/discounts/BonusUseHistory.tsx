@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { findOverLimitUseIds } from '../../domain/discounts/bonusUsage';
 import { createDeleteChange } from '../../domain/recordChanges';
 import type { BonusUse } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { commitChanges } from '../../store/records/recordThunks';
 import { selectProfilesById } from '../../store/selectors/profileSelectors';

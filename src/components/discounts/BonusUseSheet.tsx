@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { bonusUseFormSchema } from '../../domain/discounts/bonusForms';
 import { countRemainingUses, getValidity } from '../../domain/discounts/bonusUsage';
@@ -9,6 +8,7 @@ import type { Season } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectBonusUses } from '../../store/discounts/discountSelectors';
 import { recordBonusUses } from '../../store/discounts/discountThunks';

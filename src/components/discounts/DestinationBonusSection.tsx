@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectPartnerBonuses } from '../../store/discounts/discountSelectors';
 import { selectCurrentSeason } from '../../store/selectors/seasonSelectors';
 import { ListGroup } from '../ui/ListRow';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
 import type { PartnerBonus } from '../../domain/discounts/partnerBonuses';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

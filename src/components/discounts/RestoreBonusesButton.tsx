@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { sizes } from '../../config/tokens';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectBonusResets } from '../../store/discounts/discountSelectors';
 import { commitChanges } from '../../store/records/recordThunks';

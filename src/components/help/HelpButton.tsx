@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { HelpTopic } from '../../domain/helpTopics';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 
 /** Opens the help article that explains an adjacent figure. */

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
@@ -8,6 +7,7 @@ import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSavings } from '../../store/selectors/ledgerSelectors';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { HeroIllustration } from '../designs/HeroIllustration';

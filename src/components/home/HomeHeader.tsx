@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/tokens';
 import type { Season } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Logo } from '../brand/Logo';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Ledger } from '../../domain/ledger';
 import type { Profile } from '../../domain/records';
@@ -8,6 +7,7 @@ import { useDeferredLedger } from '../../hooks/statistics/useDeferredLedger';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectStorageNotice, updateStorageNotice } from '../../store/device/storageNotice';
 import { selectUnreadableKeys } from '../../store/runtimeSlice';
 import { Banner } from '../ui/Banner';

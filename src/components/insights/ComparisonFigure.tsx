@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { SeasonComparison } from '../../domain/insights/seasonComparison';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FigureTile } from '../statistics/FigureTile';
 import { Text } from '../ui/Text';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native/core';
 
 import { calculateDestinationCoverage } from '../../domain/insights/destinationCoverage';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectVisibleDestinations } from '../../store/selectors/destinationSelectors';
 import { CategoryTile } from '../destinations/CategoryTile';
 import { BarRow } from '../statistics/BarRow';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectHasSeasonEnded } from '../../store/insights/insightSelectors';
 import type { StatisticsScope } from '../statistics/statisticsScope';
 import { ListGroup, ListRow } from '../ui/ListRow';

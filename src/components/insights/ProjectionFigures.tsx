@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   calculateTotalRange,
   findProjectedBreakEvenDate,
@@ -7,6 +5,7 @@ import {
 } from '../../domain/insights/projection';
 import type { Savings } from '../../domain/savings';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FigureTile } from '../statistics/FigureTile';
 import { Banner } from '../ui/Banner';
 

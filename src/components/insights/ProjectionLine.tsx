@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing, textVariants } from '../../config/tokens';
@@ -10,6 +9,7 @@ import { useDeferredLedger } from '../../hooks/statistics/useDeferredLedger';
 import { useExplanation } from '../../hooks/statistics/useExplanation';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectSeasonById, selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { Icon } from '../ui/Icon';

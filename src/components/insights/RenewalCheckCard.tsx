@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProUnlocked } from '../../store/pro/proState';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { selectSeasonById } from '../../store/selectors/seasonSelectors';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { listTopDestinations } from '../../domain/statistics/rankings';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   selectRenewalAssumptions,
   setRenewalDestinationIncluded,

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { findPresaleReviewSeason } from '../../domain/insights/renewal';
 import { useHintDismissal } from '../../hooks/insights/useHintDismissal';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';

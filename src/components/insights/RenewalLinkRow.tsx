@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../ui/ListRow';
 
 export function RenewalLinkRow({ seasonId, subtitle }: { seasonId: string; subtitle?: string }) {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { profileFormSchema } from '../../domain/household/householdFormSchemas';
 import type { ProfileRenewal } from '../../domain/insights/renewal';
@@ -10,6 +9,7 @@ import { getPassYearRange } from '../../domain/seasons';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { setRenewalPass } from '../../store/insights/insightState';
 import { FormSheet } from '../forms/FormSheet';
 import { PassFields } from '../profiles/PassFields';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Season } from '../../domain/records';
 import { useRenewalCheck } from '../../hooks/insights/useRenewalCheck';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { FigureTile } from '../statistics/FigureTile';
 import { Card } from '../ui/Card';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { TextVariant } from '../../config/tokens';
 import type { RenewalResult } from '../../domain/insights/renewal';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../ui/Text';
 
 interface RenewalVerdictProps {

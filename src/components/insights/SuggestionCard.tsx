@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -9,6 +8,7 @@ import type { Profile } from '../../domain/records';
 import { useDistanceText } from '../../hooks/destinations/useDistanceText';
 import { useExplanation } from '../../hooks/statistics/useExplanation';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CategoryTile } from '../destinations/CategoryTile';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';

@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { catalog } from '../../data/catalog';
@@ -12,6 +11,7 @@ import { isWetForecast } from '../../domain/weather/weatherConditions';
 import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { usePassHolderContext } from '../../hooks/insights/usePassHolderContext';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useForecast } from '../../hooks/weather/useForecast';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectSelectableProfiles } from '../../store/selectors/profileSelectors';

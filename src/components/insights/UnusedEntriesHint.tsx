@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PartyContext } from '../../domain/insights/partyContext';
 import {
@@ -14,6 +13,7 @@ import { useHintDismissal } from '../../hooks/insights/useHintDismissal';
 import { usePassHolderContext } from '../../hooks/insights/usePassHolderContext';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectSeasonById } from '../../store/selectors/seasonSelectors';
 import { Banner } from '../ui/Banner';

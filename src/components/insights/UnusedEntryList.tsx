@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { groupByKey } from '../../domain/groupByKey';
 import { sumEntryTotals, type UnusedEntries } from '../../domain/insights/unusedEntries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CategoryTile } from '../destinations/CategoryTile';
 import { FigureTile } from '../statistics/FigureTile';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { environment } from '../../config/environment';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 

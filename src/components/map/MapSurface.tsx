@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
@@ -10,6 +9,7 @@ import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { MapViewProps } from '../../services/map/MapView';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { isPeriodActive, type Destination } from '../../domain/destinations';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectProductOptions } from '../../store/selectors/destinationSelectors';
 import { selectCurrentSeason } from '../../store/selectors/seasonSelectors';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Coordinates } from '../../domain/destinations';
@@ -8,6 +7,7 @@ import { useUserPosition } from '../../hooks/destinations/useUserPosition';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Field, useFieldStyles } from '../ui/Field';
 import { Icon } from '../ui/Icon';

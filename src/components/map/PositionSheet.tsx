@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
@@ -7,6 +6,7 @@ import type { Coordinates } from '../../domain/destinations';
 import type { Category } from '../../domain/enums';
 import { MAP_ZOOM } from '../../domain/explore/mapCamera';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';

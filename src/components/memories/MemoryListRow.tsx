@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import type { MemoryRow } from '../../domain/memories/memories';
 import type { Season } from '../../domain/records';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
 import type { Memory } from '../../domain/memories/memories';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Photo } from '../photos/Photo';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

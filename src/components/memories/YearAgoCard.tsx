@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Memory } from '../../domain/memories/memories';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectYearAgoMemory } from '../../store/memories/memorySelectors';
 import { Row } from '../ui/Layout';
 import { Section } from '../ui/Section';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/tokens';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Logo } from '../brand/Logo';
 import { HeroPanel } from '../designs/HeroPanel';
 import { Button } from '../ui/Button';

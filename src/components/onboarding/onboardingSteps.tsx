@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { OnboardingFormInput } from '../../domain/household/householdFormSchemas';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DesignPicker } from '../designs/DesignPicker';
 import { HeroPanel } from '../designs/HeroPanel';
 import { FormTextField } from '../forms/FormTextField';

@@ -1,9 +1,9 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 
 interface PhotoProps extends Pick<ImageProps, 'contentFit'> {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radii } from '../../config/tokens';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Touchable } from '../ui/Touchable';
 import { Photo } from './Photo';
 import { PhotoViewer } from './PhotoViewer';

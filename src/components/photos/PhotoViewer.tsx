@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { Overlay } from '../ui/Overlay';

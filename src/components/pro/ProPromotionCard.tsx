@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii, sizes } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';

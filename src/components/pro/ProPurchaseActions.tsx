@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useProPurchase, type BillingNotice } from '../../hooks/pro/useProPurchase';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsSignedIn } from '../../store/account/accountState';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

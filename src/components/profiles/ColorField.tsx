@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PROFILE_COLORS, PROFILE_TEXT_COLOR } from '../../config/profileColors';
 import { radii } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { updateProState } from '../../store/pro/proState';
 import { selectHasLockedProfiles } from '../../store/profiles/profileNotices';
 import { selectProfiles, selectSelectableProfiles } from '../../store/selectors/profileSelectors';

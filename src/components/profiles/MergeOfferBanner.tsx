@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ProfilePair } from '../../domain/household/profileMerge';
 import { useProfileOperations } from '../../hooks/profiles/useProfileOperations';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dismissMergeOffer, selectMergeOffer } from '../../store/profiles/profileNotices';
 import { Banner } from '../ui/Banner';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import type { PassInput } from '../../domain/household/householdFormSchemas';
 import type { DateRange } from '../../domain/seasons';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormTextField } from '../forms/FormTextField';
 import { AmountField } from '../ui/AmountField';
 import { Column, Row } from '../ui/Layout';

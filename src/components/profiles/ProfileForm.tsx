@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { profileFormSchema } from '../../domain/household/householdFormSchemas';
 import type { Profile } from '../../domain/records';
@@ -8,6 +7,7 @@ import { useProfileFormDefaults } from '../../hooks/profiles/useProfileFormDefau
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { saveProfile } from '../../store/profiles/profileThunks';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
 import { FormTextField } from '../forms/FormTextField';

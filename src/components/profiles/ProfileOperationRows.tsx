@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Profile } from '../../domain/records';
 import { useProfileOperations } from '../../hooks/profiles/useProfileOperations';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ListGroup, ListRow } from '../ui/ListRow';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Profile } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { ListRow } from '../ui/ListRow';
 import { ProfileAvatar } from './ProfileAvatar';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { catalog } from '../../data/catalog';
 import { matchCatalogSeason } from '../../domain/catalog';
 import type { TicketType } from '../../domain/enums';
 import { parseAmountCents } from '../../domain/money';
 import type { DateRange } from '../../domain/seasons';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

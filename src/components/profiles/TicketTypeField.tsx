@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { TICKET_TYPES, type TicketType } from '../../domain/enums';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SelectField } from '../ui/SelectField';
 
 interface TicketTypeFieldProps {

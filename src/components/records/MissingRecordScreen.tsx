@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 

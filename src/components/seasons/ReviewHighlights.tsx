@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { countDaysBetween, type IsoDate } from '../../domain/isoDate';
 import type { Ledger, Totals } from '../../domain/ledger';
 import { findBestMonth, listTopDestinations } from '../../domain/statistics/rankings';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';

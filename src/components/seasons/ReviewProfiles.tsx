@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import type { Profile } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSeasonParticipants } from '../../store/seasons/selectSeasonParticipants';
 import { selectSavings } from '../../store/selectors/ledgerSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
 import type { Season } from '../../domain/records';
 import type { Savings } from '../../domain/savings';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { HeroPanel } from '../designs/HeroPanel';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Layout';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
 import { Chip, HorizontalScroller } from '../ui/Chip';
 

@@ -1,7 +1,7 @@
 import { useController, useFormContext, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { SeasonCreateFormInput } from '../../domain/household/householdFormSchemas';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormTextField } from '../forms/FormTextField';
 import { ListGroup, SwitchRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

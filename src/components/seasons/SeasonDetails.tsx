@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Season } from '../../domain/records';
 import { areRangesOverlapping } from '../../domain/seasons';
 import { useSeasonOperations } from '../../hooks/seasons/useSeasonOperations';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Season } from '../../domain/records';
 import { useSeasonOperations } from '../../hooks/seasons/useSeasonOperations';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSeasonPhase, selectSuccessorSeason } from '../../store/seasons/seasonPhaseSelectors';
 import { selectCurrentSeason } from '../../store/selectors/seasonSelectors';
 import { Banner } from '../ui/Banner';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native/core';
 
 import { countDaysBetween } from '../../domain/isoDate';
 import type { Season } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectSeasonPhase } from '../../store/seasons/seasonPhaseSelectors';
 import { HeroPanel } from '../designs/HeroPanel';

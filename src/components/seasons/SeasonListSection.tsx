@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Season } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { ListGroup, ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

@@ -1,8 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { SeasonFormInput } from '../../domain/household/householdFormSchemas';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfilesById } from '../../store/selectors/profileSelectors';
 import { OptionalPassCard } from '../profiles/PassFields';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';

@@ -1,9 +1,9 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SeasonFormInput } from '../../domain/household/householdFormSchemas';
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FormTextField } from '../forms/FormTextField';
 import { DateField } from '../ui/DateField';
 import { Column, Row } from '../ui/Layout';

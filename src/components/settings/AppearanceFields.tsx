@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Settings } from '../../domain/settings';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSettings, updateSettings } from '../../store/device/settings';
 import { Field } from '../ui/Field';
 import { Column } from '../ui/Layout';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { listCategoryTotals } from '../../domain/statistics/rankings';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import type { StatisticsScope } from './statisticsScope';

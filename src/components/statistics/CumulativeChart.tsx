@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';
 import { useTheme } from 'styled-components/native/core';
 
@@ -15,6 +14,7 @@ import { splitIntoMonths } from '../../domain/statistics/monthRanges';
 import { sumTotalsUntil } from '../../domain/statistics/sumTotals';
 import { useBreakEvenText } from '../../hooks/useBreakEvenText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend, type LegendItem } from './ChartLegend';
 import type { ChartScope } from './statisticsScope';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { listPassHolders } from '../../domain/insights/partyContext';
 import { projectSavings } from '../../domain/insights/projection';
 import { compareWithPreviousSeason } from '../../domain/insights/seasonComparison';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectPriorYearLedger } from '../../store/insights/insightSelectors';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectProfiles } from '../../store/selectors/profileSelectors';

@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../../config/tokens';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProUnlocked } from '../../store/pro/proState';
 import { CoverageSection } from '../insights/CoverageSection';
 import { InsightLinks } from '../insights/InsightLinks';

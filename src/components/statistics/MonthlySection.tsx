@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { BarChart } from 'react-native-gifted-charts';
 import { useTheme } from 'styled-components/native/core';
 
 import { buildMonthlySeries } from '../../domain/statistics/chartSeries';
 import { findBestMonth } from '../../domain/statistics/rankings';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { ChartFrame } from './ChartFrame';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Season } from '../../domain/records';
 import { containsDate } from '../../domain/seasons';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { EmptyState } from '../ui/EmptyState';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Profile } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip, HorizontalScroller } from '../ui/Chip';
 
 interface ProfileFilterProps {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { calculateSavings } from '../../domain/savings';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { Card } from '../ui/Card';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native/core';
 
 import type { Category } from '../../domain/enums';
 import type { Totals } from '../../domain/ledger';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CategoryTile } from '../destinations/CategoryTile';
 import { BarRow } from './BarRow';
 

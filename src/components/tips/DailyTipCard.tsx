@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { tipCatalog } from '../../data/tips';
 import { getDailyTip } from '../../domain/tips/dailyTip';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';

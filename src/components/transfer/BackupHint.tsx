@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsBackupHintDue, updateBackupStatus } from '../../store/transfer/backupStatus';
 import { Banner } from '../ui/Banner';
 

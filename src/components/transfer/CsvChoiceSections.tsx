@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { compareNames } from '../../domain/ordering';
 import type { CsvImportPlan } from '../../domain/transfer/csvImportPlan';
 import type { CsvChoices, NameTarget } from '../../domain/transfer/csvTypes';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDestinationsById } from '../../store/selectors/destinationSelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ListGroup, SwitchRow } from '../ui/ListRow';

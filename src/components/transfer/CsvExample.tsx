@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { Section } from '../ui/Section';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useLastBackupText } from '../../hooks/transfer/useLastBackupText';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../ui/ListRow';
 
 export function DataSettingsRow() {

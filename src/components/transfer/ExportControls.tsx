@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
@@ -7,6 +6,7 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { useLastBackupText } from '../../hooks/transfer/useLastBackupText';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { exportBackup, exportCsv, exportJson } from '../../store/transfer/exportThunks';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useImportAction } from '../../hooks/transfer/useImportAction';
+import { useTranslation } from '../../hooks/useTranslation';
 import { pickImportFile, type ImportFile } from '../../store/transfer/pickImportFile';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../ui/Banner';
 
 export function ImportErrorBanner({ message }: { message: string | undefined }) {

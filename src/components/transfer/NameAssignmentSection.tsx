@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { NameAssignment } from '../../domain/transfer/csvNames';
 import type { NameTarget } from '../../domain/transfer/csvTypes';
 import type { NameCandidate } from '../../domain/transfer/nameMatching';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { ExpandableGroup } from './ExpandableGroup';

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createTextSearch } from '../../domain/textSearch';
 import type { NameAssignment } from '../../domain/transfer/csvNames';
 import type { NameTarget } from '../../domain/transfer/csvTypes';
 import type { NameCandidate } from '../../domain/transfer/nameMatching';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ListGroup, ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   MAX_PROFILE_COUNT,
@@ -8,6 +7,7 @@ import {
 } from '../../domain/inputLimits';
 import type { CsvRow } from '../../domain/transfer/csvTable';
 import type { RowProblem } from '../../domain/transfer/csvTypes';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

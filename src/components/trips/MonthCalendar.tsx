@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
@@ -7,6 +6,7 @@ import { getIsoMonth, type IsoDate } from '../../domain/isoDate';
 import { getAdjacentMonthDate } from '../../domain/trips/tripRules';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';

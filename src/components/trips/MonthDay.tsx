@@ -1,5 +1,4 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarProps } from 'react-native-calendars';
 
@@ -7,6 +6,7 @@ import { radii, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectDayLedger } from '../../store/selectors/ledgerSelectors';
 import { selectTripsByDate } from '../../store/trips/tripSelectors';

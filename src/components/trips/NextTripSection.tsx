@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useTripStatusActions } from '../../hooks/trips/useTripStatusActions';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectLatestOverdueTrip, selectPlannedTrips } from '../../store/trips/tripSelectors';
 import { Banner } from '../ui/Banner';
 import { ListGroup, ListRow } from '../ui/ListRow';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectSettings, updateSettings } from '../../store/device/settings';
 import { SwitchRow } from '../ui/ListRow';
 

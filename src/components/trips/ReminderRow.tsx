@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { IsoDate } from '../../domain/isoDate';
 import { getFirstReminderDate } from '../../domain/notifications/planNotifications';
 import { useNotificationAccess } from '../../hooks/notifications/useNotificationAccess';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useClockValue } from '../../hooks/useClockValue';
+import { useTranslation } from '../../hooks/useTranslation';
 import { SwitchRow } from '../ui/ListRow';
 
 interface ReminderRowProps {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCoordinates, type Destination } from '../../domain/destinations';
 import type { Trip } from '../../domain/records';
@@ -9,6 +8,7 @@ import { useCalendarEventFactory } from '../../hooks/trips/useCalendarEventFacto
 import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { exportTripEvent, selectIsTripExported } from '../../store/trips/calendarExports';
 import { ActionTile } from '../destinations/ActionTile';
 import { Banner } from '../ui/Banner';

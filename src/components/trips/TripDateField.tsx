@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import type { IsoDate } from '../../domain/isoDate';
 import { listSuggestedDates } from '../../domain/trips/tripRules';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useRelativeDayText } from '../../hooks/trips/useRelativeDayText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { Chip } from '../ui/Chip';
 import { DateField } from '../ui/DateField';

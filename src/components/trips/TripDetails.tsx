@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../domain/records';
 import { getTripState, resolveTripProfileIds } from '../../domain/trips/tripRules';
@@ -7,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useTripDeletion } from '../../hooks/trips/useTripDeletion';
 import { useTripStatusActions } from '../../hooks/trips/useTripStatusActions';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectVisit } from '../../store/selectors/ledgerSelectors';
 import { selectProfileAliases, selectProfiles } from '../../store/selectors/profileSelectors';

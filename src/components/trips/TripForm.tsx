@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   tripFormSchema,
@@ -13,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { saveTrip } from '../../store/trips/tripThunks';

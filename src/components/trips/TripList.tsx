@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -8,6 +7,7 @@ import { groupByKey } from '../../domain/groupByKey';
 import { getIsoMonth } from '../../domain/isoDate';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectPlannedTrips, selectTripLists } from '../../store/trips/tripSelectors';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';

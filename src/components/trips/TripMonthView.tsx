@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -10,6 +9,7 @@ import { getRecordKey, type Visit } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { selectDayLedger } from '../../store/selectors/ledgerSelectors';
 import { selectTripsByDate } from '../../store/trips/tripSelectors';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Trip } from '../../domain/records';
 import { getTripState } from '../../domain/trips/tripRules';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { Badge } from '../ui/Badge';
 

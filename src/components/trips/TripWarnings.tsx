@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { isInOperatingPeriod, type Destination } from '../../domain/destinations';
 import { countRemainingEntries } from '../../domain/entryLimits';
 import type { IsoDate } from '../../domain/isoDate';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { selectSeasonByDate } from '../../store/selectors/seasonSelectors';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
 import { radii, spacing } from '../../config/tokens';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { IsoDate } from '../../domain/isoDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from './Button';
 import { Field, FieldButton, type FieldProps } from './Field';
 import { Sheet } from './Sheet';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import type { DialogRequest } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from './Button';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';

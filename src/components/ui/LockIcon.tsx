@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ColorToken } from '../../config/theme';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from './Icon';
 
 /** Marks a control that requires Pro. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useTranslation } from '../../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { spacing } from '../../config/tokens';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';

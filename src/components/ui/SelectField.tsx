@@ -1,11 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
 import { fontFamilies, sizes, textVariants } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Button } from './Button';
 import { Field, FieldButton, useFieldStyles, type FieldProps } from './Field';
 import { Sheet } from './Sheet';

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, sizes, spacing } from '../../config/tokens';
 import { createStyleHook } from '../../hooks/createStyleHook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FeedbackOutlet } from './FeedbackProvider';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { createAttendeeInput } from '../../domain/visits/visitDraft';
 import { listFareCandidates } from '../../domain/visits/visitRecords';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { VisitFormState } from '../../hooks/visits/useVisitForm';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ProfileChips } from '../profiles/ProfileChips';

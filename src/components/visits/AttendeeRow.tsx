@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -7,6 +6,7 @@ import type { AttendeeInput } from '../../domain/visits/visitDraft';
 import type { AttendeeQuote } from '../../domain/visits/visitQuote';
 import { useFieldErrorText } from '../../hooks/useFieldErrorText';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { AmountField } from '../ui/AmountField';
 import { Badge } from '../ui/Badge';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Season } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../ui/Banner';
 
 export function ClosedSeasonBanner({ season }: { season: Season }) {

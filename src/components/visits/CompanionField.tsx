@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { createTextSearch } from '../../domain/textSearch';
 import { listRecentCompanions } from '../../domain/visits/visitHistory';
 import { useAppStore } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { VisitFormState } from '../../hooks/visits/useVisitForm';
 import { selectDayLedgers } from '../../store/selectors/ledgerSelectors';
 import { FormTextField } from '../forms/FormTextField';

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '../../hooks/useTranslation';
 import { DestinationPicker } from '../destinations/DestinationPicker';
 import { Screen } from '../ui/Screen';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { clearTypedAmounts } from '../../domain/visits/visitDraft';
 import { useFareText } from '../../hooks/destinations/useFareText';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { VisitFormState } from '../../hooks/visits/useVisitForm';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';

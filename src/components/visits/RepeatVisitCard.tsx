@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/tokens';
@@ -8,6 +7,7 @@ import { createRandomId } from '../../domain/recordIds';
 import { createRepeatDraft } from '../../domain/visits/visitDraft';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isDeepEqual } from '../../hooks/visits/isDeepEqual';
 import { useAttendeeNames } from '../../hooks/visits/useAttendeeNames';
 import { useVisitCommit } from '../../hooks/visits/useVisitCommit';

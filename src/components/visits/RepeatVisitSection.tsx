@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { getRepeatKey } from '../../domain/visits/visitHistory';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { isDeepEqual } from '../../hooks/visits/isDeepEqual';
 import { selectRepeatOptions } from '../../store/visits/visitSelectors';
 import { HorizontalScroller } from '../ui/Chip';

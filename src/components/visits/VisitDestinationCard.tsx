@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Destination } from '../../domain/destinations';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CategoryTile } from '../destinations/CategoryTile';
 import { ListGroup, ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppStore } from '../../hooks/storeHooks';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import { recoverVisitForm } from '../../store/visits/visitPhotos';
 
 /** Reopens the visit form when the system ended the app while its photo picker was open. */

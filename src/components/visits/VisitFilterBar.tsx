@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '../../config/categoryIcons';
 import { CATEGORIES } from '../../domain/enums';
 import type { VisitFilter } from '../../domain/visits/visitList';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { Chip, HorizontalScroller } from '../ui/Chip';

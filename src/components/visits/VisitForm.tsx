@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Visit } from '../../domain/records';
 import { clearTypedAmounts, type VisitDraft } from '../../domain/visits/visitDraft';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitForm } from '../../hooks/visits/useVisitForm';
 import { useVisitPhoto } from '../../hooks/visits/useVisitPhoto';
 import { Screen } from '../ui/Screen';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { VisitFormState } from '../../hooks/visits/useVisitForm';
 import { useVisitSubmit } from '../../hooks/visits/useVisitSubmit';
 import { Button } from '../ui/Button';

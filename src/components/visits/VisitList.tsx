@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DayLedger } from '../../domain/ledger';
 import type { Visit } from '../../domain/records';
 import { buildVisitList, type VisitFilter } from '../../domain/visits/visitList';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectDestinationsById } from '../../store/selectors/destinationSelectors';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

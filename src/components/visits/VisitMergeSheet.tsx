@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../config/tokens';
@@ -7,6 +6,7 @@ import { MAX_TITLE_LENGTH } from '../../domain/inputLimits';
 import type { Visit } from '../../domain/records';
 import { combineVisits } from '../../domain/visits/duplicateVisits';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitCommit } from '../../hooks/visits/useVisitCommit';
 import { mergeVisits } from '../../store/visits/visitThunks';
 import { Photo } from '../photos/Photo';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { spacing } from '../../config/tokens';
 import type { IsoMonth } from '../../domain/isoDate';
 import type { Totals } from '../../domain/ledger';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { sumVisitAmountCents } from '../../domain/ledger';
@@ -7,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../hooks/useTranslation';
 import type { VisitFormState } from '../../hooks/visits/useVisitForm';
 import type { VisitPhotoState } from '../../hooks/visits/useVisitPhoto';
 import { PhotoPreview } from '../photos/PhotoPreview';

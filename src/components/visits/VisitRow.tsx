@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -9,6 +8,7 @@ import type { Visit } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useAttendeeNames } from '../../hooks/visits/useAttendeeNames';
 import { selectVisitFlags } from '../../store/visits/visitSelectors';
 import { CategoryTile } from '../destinations/CategoryTile';

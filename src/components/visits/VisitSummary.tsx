@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { sumVisitAmountCents } from '../../domain/ledger';
 import type { Visit } from '../../domain/records';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfilesById } from '../../store/selectors/profileSelectors';
 import { ProfileAvatar } from '../profiles/ProfileAvatar';
 import { ListGroup, ListRow } from '../ui/ListRow';

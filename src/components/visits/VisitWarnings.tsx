@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { hasAttendee } from '../../domain/visits/duplicateVisits';
 import type { AttendeeQuote, VisitQuote } from '../../domain/visits/visitQuote';
 import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Banner } from '../ui/Banner';
 import { ClosedSeasonBanner } from './ClosedSeasonBanner';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
@@ -6,6 +5,7 @@ import { getCoordinates, type Destination } from '../../domain/destinations';
 import type { IsoDate } from '../../domain/isoDate';
 import { getFirstForecastDate } from '../../domain/weather/forecastRules';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useForecast } from '../../hooks/weather/useForecast';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native/core';
 
@@ -7,6 +6,7 @@ import type { WeatherCacheEntry } from '../../domain/forecast';
 import { getWeatherCondition, type WeatherCondition } from '../../domain/weather/weatherConditions';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';

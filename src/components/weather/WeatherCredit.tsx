@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,4 +1,4 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
 import { createSchemaSelector, type RecordSchema } from '../createSchemaSelector';

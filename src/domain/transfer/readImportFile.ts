@@ -1,11 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { ensureString } from 'ensure-string';
 
 import { MAX_PHOTO_BYTES } from '../inputLimits';
 import { listReferencedPhotoIds, type StoredRecord } from '../records';
 import { parseBackupJson } from './backupJson';
 import type { ByteSource } from './ByteSource';
 import { parseCsvTable, type CsvTable } from './csvTable';
-import { decodeText } from './decodeText';
 import { ImportError } from './ImportError';
 import { assertImportSize, assertRecordCount } from './importLimits';
 import { listZipEntries, readZipEntry } from './zipReader';
@@ -76,12 +75,12 @@ export async function readImportFile(source: ByteSource): Promise<ImportContent>
   assertImportSize(source.sizeBytes);
 
   const bytes = await source.readBytes(0, source.sizeBytes);
-  // Only ASCII characters identify the format, so a wrong code page does not matter here.
-  const rawText = legacyHookDecode(bytes).trim();
+  const text = ensureString(bytes);
+  const rawText = text.trim();
   if (rawText === '') throw new ImportError('empty');
   if (UNSUPPORTED_TEXT.test(rawText)) throw new ImportError('unsupportedFormat');
   assertRawRecordCount(rawText);
   return JSON_TEXT.test(rawText)
     ? { format: 'backup', backup: { records: parseBackupJson(bytes), photoReaders: new Map() } }
-    : { format: 'csv', table: parseCsvTable(decodeText(bytes)) };
+    : { format: 'csv', table: parseCsvTable(text) };
 }

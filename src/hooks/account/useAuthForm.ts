@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   type AuthMode,
@@ -16,6 +15,7 @@ import { useAppDispatch } from '../storeHooks';
 import { useAsyncAction } from '../useAsyncAction';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 
 export function useAuthForm(connectFirebase: ConnectFirebase, onSignedIn: () => void) {
   const { t } = useTranslation();

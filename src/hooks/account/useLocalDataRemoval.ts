@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { selectUnsyncedCount } from '../../store/account/accountState';
 import { deleteLocalData } from '../../store/account/sessionThunks';
 import { useAppStore } from '../storeHooks';
+import { useTranslation } from '../useTranslation';
 
 export function useLocalDataRemoval() {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { MAX_PUSH_RECORD_COUNT } from '../../domain/inputLimits';
 import { selectAccountState, selectUnsyncedCount } from '../../store/account/accountState';
 import { useAppSelector } from '../storeHooks';
 import { useIsOnline } from '../useConnectivity';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 
 export type SyncPhase = 'offline' | 'running' | 'failed' | 'pending' | 'synced';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SeasonCardFigure } from '../../domain/enums';
 import type { Season } from '../../domain/records';
@@ -10,6 +9,7 @@ import { selectSeasonPasses } from '../../store/selectors/seasonSelectors';
 import { useAppSelector } from '../storeHooks';
 import { useDestinationLookup } from '../useDestinationLookup';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 
 export interface FigureText {
   figure: SeasonCardFigure;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import {
@@ -16,6 +15,7 @@ import { useAppDispatch } from '../storeHooks';
 import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useServices } from '../useServices';
+import { useTranslation } from '../useTranslation';
 
 export type ExportTarget = 'library' | 'shareSheet';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Fare } from '../../domain/fares';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 
 interface FareText {
   /** Accepts a `ProductOption` or a `Fare`. The label omits the period. */

@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 
 import { createI18n } from '../../i18n/createI18n';
 import { FeedbackContext } from '../useFeedback';
+import { TranslationContext } from '../useTranslation';
 import { useOpenRoute } from './useOpenRoute';
 
 const EXPECTED_URLS = Platform.select({
@@ -19,9 +19,9 @@ async function openRoute(openUrl: () => Promise<void>) {
   const showToast = jest.fn();
   const { result } = renderHook(useOpenRoute, {
     wrapper: ({ children }) => (
-      <I18nextProvider i18n={createI18n('de')}>
+      <TranslationContext value={createI18n('de')}>
         <FeedbackContext value={{ showToast }}>{children}</FeedbackContext>
-      </I18nextProvider>
+      </TranslationContext>
     ),
   });
   await act(async () => result.current({ lat: 47.19381, lng: 11.3 }));

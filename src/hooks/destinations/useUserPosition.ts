@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { Coordinates } from '../../domain/destinations';
 import { useFeedback } from '../useFeedback';
 import { useForegroundEffect } from '../useForegroundEffect';
 import { useServices } from '../useServices';
+import { useTranslation } from '../useTranslation';
 
 const QUERY_KEY = ['userPosition'];
 const STALE_TIME_MS = 60_000;

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { selectSettings, updateSettings } from '../../store/device/settings';
 import { selectNotificationsEnabled } from '../../store/notifications/notificationSettings';
@@ -8,6 +7,7 @@ import { useFeedback } from '../useFeedback';
 import { useForegroundEffect } from '../useForegroundEffect';
 import { useProGate } from '../useProGate';
 import { useServices } from '../useServices';
+import { useTranslation } from '../useTranslation';
 import { useNotificationTexts } from './useNotificationTexts';
 
 interface NotificationAccess {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { tipCatalog } from '../../data/tips';
 import type { NotificationTexts } from '../../domain/notifications/planNotifications';
 import { getDailyTip } from '../../domain/tips/dailyTip';
 import { useDestinationLookup } from '../useDestinationLookup';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 
 /** The result changes identity with the language and with the destinations. */
 export function useNotificationTexts(): NotificationTexts {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { listSharedVisits, type ProfilePair } from '../../domain/household/profileMerge';
 import {
   createDeletionCascade,
@@ -14,6 +12,7 @@ import { selectProfileAliases } from '../../store/selectors/profileSelectors';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
 import { useAppDispatch, useAppStore } from '../storeHooks';
 import { useFeedback } from '../useFeedback';
+import { useTranslation } from '../useTranslation';
 
 function joinParagraphs(paragraphs: (string | false)[]): string {
   return paragraphs.filter(Boolean).join('\n\n');

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Season } from '../../domain/records';
 import { selectToday } from '../../store/runtimeSlice';
@@ -8,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 import { useUndoToast } from '../useUndoToast';
 
 /** Each operation asks for confirmation. Closing a season opens its review. */

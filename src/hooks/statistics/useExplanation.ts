@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFeedback } from '../useFeedback';
+import { useTranslation } from '../useTranslation';
 
 /** Returns a function that opens a dialog with the explanation of a figure. */
 export function useExplanation(): (title: string, message: string) => void {

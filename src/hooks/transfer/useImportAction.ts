@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImportError } from '../../domain/transfer/ImportError';
 import { useAsyncAction } from '../useAsyncAction';
 import { useErrorMessage } from '../useErrorHandler';
+import { useTranslation } from '../useTranslation';
 
 /** Like `useAsyncAction`, but a failure stays on the screen, because its message says what to do. */
 export function useImportAction(action: () => Promise<void>) {

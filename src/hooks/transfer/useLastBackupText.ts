@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { selectBackupStatus } from '../../store/transfer/backupStatus';
 import { useAppSelector } from '../storeHooks';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 
 export function useLastBackupText(): string {
   const { t } = useTranslation();

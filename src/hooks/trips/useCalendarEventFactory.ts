@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../domain/records';
 import { createCalendarEvent, type CalendarEvent } from '../../domain/trips/calendarEvent';
 import { useDestinationLookup } from '../useDestinationLookup';
+import { useTranslation } from '../useTranslation';
 
 /** The status of a device calendar event is read-only, so its title states a cancellation. */
 export function useCalendarEventFactory(): (trip: Trip) => CalendarEvent {

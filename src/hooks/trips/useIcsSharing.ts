@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Trip } from '../../domain/records';
 import { formatIcs } from '../../domain/trips/formatIcs';
 import { useDestinationLookup } from '../useDestinationLookup';
 import { useServices } from '../useServices';
+import { useTranslation } from '../useTranslation';
 
 /** Returns a function that opens the share sheet with one .ics file for `trips`. */
 export function useIcsSharing(): (trips: readonly Trip[]) => Promise<void> {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { countDaysBetween, type IsoDate } from '../../domain/isoDate';
 import { selectToday } from '../../store/runtimeSlice';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../useTranslation';
 
 /** Returns a function that states how far a date is from today. */
 export function useRelativeDayText(): (date: IsoDate) => string {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { createDeleteChange } from '../../domain/recordChanges';
 import { commitChanges } from '../../store/records/recordThunks';
@@ -7,6 +6,7 @@ import { selectIsTripExported } from '../../store/trips/calendarExports';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
+import { useTranslation } from '../useTranslation';
 import { useUndoToast } from '../useUndoToast';
 
 /** Returns a handler that asks for confirmation, deletes the trip and leaves the screen. */

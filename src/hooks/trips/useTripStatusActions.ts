@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import type { Trip } from '../../domain/records';
 import { selectMatchingVisit } from '../../store/trips/tripSelectors';
@@ -8,6 +7,7 @@ import { useAppStore } from '../storeHooks';
 import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 import { useUndoToast } from '../useUndoToast';
 
 export function useTripStatusActions(trip: Trip) {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { hasAttendee } from '../../domain/visits/duplicateVisits';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import { useAppSelector } from '../storeHooks';
+import { useTranslation } from '../useTranslation';
 
 /** Returns a function that names attendees briefly. The text is empty when only one profile exists. */
 export function useAttendeeNames(): (attendees: readonly { profileId: string }[]) => string {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { createSaveChange, type RecordChange } from '../../domain/recordChanges';
 import type { Visit } from '../../domain/records';
 import { commitChanges } from '../../store/records/recordThunks';
@@ -8,6 +6,7 @@ import { listFareRestorations } from '../../store/visits/overLimitEntries';
 import { useAppStore } from '../storeHooks';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 import { useUndoToast } from '../useUndoToast';
 
 interface CommitOptions {

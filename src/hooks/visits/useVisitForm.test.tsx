@@ -12,7 +12,7 @@ import { useVisitForm } from './useVisitForm';
 
 jest.mock('../useDiscardGuard');
 jest.mock('../useErrorHandler');
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: String }) }));
+jest.mock('../useTranslation', () => ({ useTranslation: () => ({ t: String }) }));
 
 const Stack = createStackNavigator();
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { findMissingInput } from '../../domain/visits/visitRecords';
@@ -7,6 +6,7 @@ import { saveVisit } from '../../store/visits/visitThunks';
 import { useAsyncHandler } from '../useAsyncHandler';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
+import { useTranslation } from '../useTranslation';
 import { useVisitCommit } from './useVisitCommit';
 import type { VisitFormState } from './useVisitForm';
 

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountActions } from '../../components/account/AccountActions';
 import { SyncStatusCard } from '../../components/account/SyncStatusCard';
@@ -8,6 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectAccountState } from '../../store/account/accountState';
 import { selectHasProfile } from '../../store/selectors/profileSelectors';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { CredentialFields } from '../../components/account/CredentialFields';
 import { HelpButton } from '../../components/help/HelpButton';
@@ -12,6 +11,7 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Text } from '../../components/ui/Text';
 import { useAuthForm } from '../../hooks/account/useAuthForm';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ConnectFirebase } from '../../services/firebase/FirebaseConnection';
 import { selectAccountState } from '../../store/account/accountState';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardEditor } from '../../components/cards/CardEditor';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { DEFAULT_CARD_DRAFT } from '../../domain/cards/cardDraft';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectSeasonCards } from '../../store/cards/seasonCards';
 import { selectCurrentSeason, selectSeasonById } from '../../store/selectors/seasonSelectors';

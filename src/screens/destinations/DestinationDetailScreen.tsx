@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { DestinationActions } from '../../components/destinations/DestinationActions';
 import { DestinationNotes } from '../../components/destinations/DestinationNotes';
 import { DestinationSettings } from '../../components/destinations/DestinationSettings';
@@ -16,6 +14,7 @@ import { Text } from '../../components/ui/Text';
 import { useSelectedSeason } from '../../hooks/destinations/useSelectedSeason';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectDestination } from '../../store/selectors/destinationSelectors';
 

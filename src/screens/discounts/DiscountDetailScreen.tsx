@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RemainingCountList } from '../../components/destinations/RemainingCountList';
@@ -21,6 +20,7 @@ import { countRemainingUses } from '../../domain/discounts/bonusUsage';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectBonusUses, selectPartnerBonus } from '../../store/discounts/discountSelectors';
 import { selectToday } from '../../store/runtimeSlice';

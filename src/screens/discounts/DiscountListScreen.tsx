@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { BonusList } from '../../components/discounts/BonusList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useSelectedSeason } from '../../hooks/destinations/useSelectedSeason';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function DiscountListScreen() {
   const { t } = useTranslation();

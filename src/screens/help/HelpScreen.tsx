@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HelpArticle } from '../../components/help/HelpArticle';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { HELP_TOPICS } from '../../domain/helpTopics';
 import { createTextSearch } from '../../domain/textSearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 
 export function HelpScreen({ route }: RootScreenProps<'Help'>) {

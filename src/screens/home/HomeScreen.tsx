@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { BreakEvenCelebration } from '../../components/cards/BreakEvenCelebration';
 import { HeroCard } from '../../components/home/HeroCard';
@@ -24,6 +23,7 @@ import { Screen } from '../../components/ui/Screen';
 import { RepeatVisitSection } from '../../components/visits/RepeatVisitSection';
 import { VisitNotices } from '../../components/visits/VisitNotices';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectCurrentSeason } from '../../store/selectors/seasonSelectors';
 
 /** Mounted after the first frame, and below the logging buttons so that those never shift. */

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { RenewalDestinations } from '../../components/insights/RenewalDestinations';
 import { RenewalResults } from '../../components/insights/RenewalResults';
 import { ProPromotionCard } from '../../components/pro/ProPromotionCard';
@@ -8,6 +6,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useRouteSeason } from '../../hooks/insights/useRouteSeason';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectHasSeasonEnded } from '../../store/insights/insightSelectors';
 import { selectProUnlocked } from '../../store/pro/proState';

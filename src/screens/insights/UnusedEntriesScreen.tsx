@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { UnusedEntryList } from '../../components/insights/UnusedEntryList';
 import { HelpButton } from '../../components/help/HelpButton';
@@ -10,6 +9,7 @@ import type { Season } from '../../domain/records';
 import { usePassHolderContext } from '../../hooks/insights/usePassHolderContext';
 import { useRouteSeason } from '../../hooks/insights/useRouteSeason';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectToday } from '../../store/runtimeSlice';
 

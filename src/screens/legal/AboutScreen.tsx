@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Logo } from '../../components/brand/Logo';
 import { LinkRow } from '../../components/legal/LinkRow';
 import { OperatorDetails } from '../../components/legal/OperatorDetails';
@@ -10,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { getAppVersion } from '../../config/appVersion';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const CREDITS = [
   { key: 'fares', url: 'https://github.com/leokohlweg-lgtm/freizeittracker' },

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { LinkRow } from '../../components/legal/LinkRow';
 import { OperatorDetails } from '../../components/legal/OperatorDetails';
 import { ListGroup, ListRow } from '../../components/ui/ListRow';
@@ -7,6 +5,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { environment } from '../../config/environment';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 
 const SECTION_KEYS = [

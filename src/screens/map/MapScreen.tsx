@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DestinationDirectory } from '../../components/destinations/DestinationDirectory';
 import { DestinationMap } from '../../components/map/DestinationMap';
@@ -7,6 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { Screen } from '../../components/ui/Screen';
 import { useIsOnline } from '../../hooks/useConnectivity';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function MapScreen() {
   const { t } = useTranslation();

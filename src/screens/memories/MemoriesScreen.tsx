@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MemoryListRow } from '../../components/memories/MemoryListRow';
@@ -12,6 +11,7 @@ import { spacing } from '../../config/tokens';
 import { buildMemoryRows, type MemoryRow } from '../../domain/memories/memories';
 import { useMissingPhotoIds } from '../../hooks/memories/useMissingPhotoIds';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectMemories, selectStoredMemories } from '../../store/memories/memorySelectors';
 import { selectSeasons } from '../../store/selectors/seasonSelectors';
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ONBOARDING_STEPS } from '../../components/onboarding/onboardingSteps';
 import { StepProgress } from '../../components/onboarding/StepProgress';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useOnboardingForm } from '../../hooks/profiles/useOnboardingForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();

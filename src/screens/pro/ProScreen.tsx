@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { HeroPanel } from '../../components/designs/HeroPanel';
 import { HelpButton } from '../../components/help/HelpButton';
 import { ProPurchaseActions } from '../../components/pro/ProPurchaseActions';
@@ -10,6 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectProUnlocked } from '../../store/pro/proState';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { HelpButton } from '../../components/help/HelpButton';
 import { ProPromotionCard } from '../../components/pro/ProPromotionCard';
 import { FreeProfileBanner } from '../../components/profiles/FreeProfileBanner';
@@ -11,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { MAX_PROFILE_COUNT } from '../../domain/inputLimits';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectProfiles, selectSelectableProfiles } from '../../store/selectors/profileSelectors';
 import { selectCurrentSeason } from '../../store/selectors/seasonSelectors';

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { SeasonCopyFields } from '../../components/seasons/SeasonCopyFields';
 import { SeasonPassFields } from '../../components/seasons/SeasonPassFields';
@@ -14,6 +13,7 @@ import { isoDateSchema } from '../../domain/recordSchemas';
 import { useSeasonPassInputs } from '../../hooks/profiles/usePassInputFactory';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectToday } from '../../store/runtimeSlice';
 import { startSeason } from '../../store/seasons/seasonThunks';

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { SeasonPassFields } from '../../components/seasons/SeasonPassFields';
@@ -13,6 +12,7 @@ import type { Season } from '../../domain/records';
 import { useSeasonPassInputs } from '../../hooks/profiles/usePassInputFactory';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { updateSeason } from '../../store/seasons/seasonThunks';
 import { selectSeasonById } from '../../store/selectors/seasonSelectors';

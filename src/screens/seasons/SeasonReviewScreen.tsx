@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { RenewalCheckCard } from '../../components/insights/RenewalCheckCard';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { ReviewHighlights } from '../../components/seasons/ReviewHighlights';
@@ -9,6 +7,7 @@ import { Button } from '../../components/ui/Button';
 import { DeferredContent } from '../../components/ui/DeferredContent';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectSuccessorSeason } from '../../store/seasons/seasonPhaseSelectors';
 import { selectLedger, selectSavings } from '../../store/selectors/ledgerSelectors';

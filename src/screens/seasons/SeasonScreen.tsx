@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { HelpButton } from '../../components/help/HelpButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { SeasonDetails } from '../../components/seasons/SeasonDetails';
@@ -9,6 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectCurrentSeason, selectSeasons } from '../../store/selectors/seasonSelectors';
 

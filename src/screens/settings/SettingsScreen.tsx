@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { SyncSettingsRow } from '../../components/account/SyncSettingsRow';
 import { DesignPicker } from '../../components/designs/DesignPicker';
 import { ProPromotionCard } from '../../components/pro/ProPromotionCard';
@@ -11,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectProUnlocked } from '../../store/pro/proState';
 

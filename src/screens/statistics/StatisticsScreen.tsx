@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HelpButton } from '../../components/help/HelpButton';
 import { SeasonChips } from '../../components/seasons/SeasonChips';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfiles } from '../../store/selectors/profileSelectors';
 import {
   selectCurrentSeason,

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { truncateText } from '../../components/transfer/truncateText';
 import { Banner } from '../../components/ui/Banner';
@@ -14,6 +13,7 @@ import {
   type ColumnRole,
 } from '../../domain/transfer/csvColumns';
 import type { CsvTable } from '../../domain/transfer/csvTable';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImportStepScreen } from './ImportStepScreen';
 
 const EXAMPLE_COUNT = 3;

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CsvChoiceSections } from '../../components/transfer/CsvChoiceSections';
 import { ImportErrorBanner } from '../../components/transfer/ImportErrorBanner';
@@ -16,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useImportAction } from '../../hooks/transfer/useImportAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   createCsvPlanSelector,
   importCsv,

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { ListGroup, ListRow } from '../../components/ui/ListRow';
 import { Column } from '../../components/ui/Layout';
 import { Text } from '../../components/ui/Text';
@@ -8,6 +6,7 @@ import { parseDateParts, resolveDate } from '../../domain/transfer/csvDates';
 import type { CsvAnswers, CsvQuestion } from '../../domain/transfer/csvEntries';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/runtimeSlice';
 import { ImportStepScreen } from './ImportStepScreen';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../components/ui/Button';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from '../../hooks/useTranslation';
 import { undoCsvImport, type CsvImportResult } from '../../store/transfer/csvImportThunks';
 import { ImportResultStep } from './ImportResultStep';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeleteDataRow } from '../../components/account/DeleteDataRow';
 import { HelpButton } from '../../components/help/HelpButton';
@@ -9,6 +8,7 @@ import { ImportCard } from '../../components/transfer/ImportCard';
 import { ListGroup } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectHasProfile } from '../../store/selectors/profileSelectors';
 import type { ImportFile } from '../../store/transfer/pickImportFile';
 import { CsvImportFlow } from './CsvImportFlow';

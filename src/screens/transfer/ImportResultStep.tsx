@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImportStepScreen } from './ImportStepScreen';
 
 interface ImportResultStepProps {

@@ -1,6 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ImportErrorBanner } from '../../components/transfer/ImportErrorBanner';
 import { ImportSummaryCard, SummaryLine } from '../../components/transfer/ImportSummaryCard';
@@ -13,6 +12,7 @@ import { useAppDispatch } from '../../hooks/storeHooks';
 import { useImportAction } from '../../hooks/transfer/useImportAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PHOTO_URI_QUERY_KEY } from '../../hooks/usePhotoUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { BackupFile } from '../../store/transfer/pickImportFile';
 import { restoreBackup, type RestoreResult } from '../../store/transfer/restoreThunks';
 import { ImportResultStep } from './ImportResultStep';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TripForm } from '../../components/trips/TripForm';
 import { createRandomId } from '../../domain/recordIds';
 import { useAppStore } from '../../hooks/storeHooks';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { createNewTripValues } from '../../store/trips/tripFormValues';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { TripForm } from '../../components/trips/TripForm';
 import { resolveTripProfileIds } from '../../domain/trips/tripRules';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectProfileAliases } from '../../store/selectors/profileSelectors';
 import { selectTrip } from '../../store/trips/tripSelectors';

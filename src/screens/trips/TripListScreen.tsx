@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TripList } from '../../components/trips/TripList';
@@ -14,6 +13,7 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useIcsSharing } from '../../hooks/trips/useIcsSharing';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useProGate } from '../../hooks/useProGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { selectPlannedTrips } from '../../store/trips/tripSelectors';
 
 const VIEWS = ['upcoming', 'past', 'month'] as const;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DestinationStep } from '../../components/visits/DestinationStep';
 import { VisitForm } from '../../components/visits/VisitForm';
 import { useAppStore } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { createInitialDraft, type DraftSource } from '../../store/visits/initialDraft';
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { PhotoPreview } from '../../components/photos/PhotoPreview';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { IconButton } from '../../components/ui/IconButton';
@@ -15,6 +13,7 @@ import { useDestinationLookup } from '../../hooks/useDestinationLookup';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVisitCommit } from '../../hooks/visits/useVisitCommit';
 import type { RootScreenProps } from '../../navigation/routeTypes';
 import { selectVisit } from '../../store/selectors/ledgerSelectors';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -12,6 +11,7 @@ import { sizes, spacing } from '../../config/tokens';
 import type { Visit } from '../../domain/records';
 import type { VisitFilter } from '../../domain/visits/visitList';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { selectDayLedgers } from '../../store/selectors/ledgerSelectors';
 

@@ -37,8 +37,9 @@ test('pickFile deletes the previous copy, and resolves with null when the user c
   expect(cachedCopy.exists).toBe(false);
 });
 
-test('fault case 3: a picked Windows-1252 file decodes although TextDecoder is UTF-8-only', async () => {
+test("fault case 3: a picked Windows-1252 file decodes although Expo's TextDecoder is UTF-8-only", async () => {
   expect(() => new TextDecoder('windows-1252')).toThrow();
+  jest.requireActual('../polyfills');
   mockPickedFile(
     new Uint8Array(
       Buffer.from('Datum;Ziel;Person;Betrag\n05.12.2026;H\xf6henbad;Anna;6,50 \x80', 'latin1'),

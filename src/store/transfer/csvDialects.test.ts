@@ -1,5 +1,7 @@
+import { createFakeFile } from '../../../dev/fakes/createFakeFilePicker';
 import { createTestStore } from '../../../test/helpers/createTestStore';
 import { createCsv, describeVisits, importCsvFile } from '../../../test/helpers/transfer';
+import { readImportFile } from '../../domain/transfer/readImportFile';
 
 const CLEAN_CSV = createCsv(
   '05.12.2026;Kühtai;Anna;63,00',
@@ -67,6 +69,16 @@ test.each(
     visits: EXPECTED_VISITS,
   });
 });
+
+test.each(['utf8', 'latin1'] as const)(
+  'a short %s file keeps its only umlaut',
+  async (encoding) => {
+    const text = 'Tag;Einrichtung;Teilnehmer;Kosten\r\n1.12.2026;Höttinger Au;Ben;40,50';
+    expect(await readImportFile(createFakeFile(Buffer.from(text, encoding)))).toMatchObject({
+      table: { rows: [{ cells: ['1.12.2026', 'Höttinger Au', 'Ben', '40,50'] }] },
+    });
+  },
+);
 
 test('every unusable row is reported with the line on which it starts', async () => {
   const { problems, visits, skippedRows } = await importIntoFamily(

@@ -4,7 +4,7 @@
 const nodeBuffer = globalThis.Buffer;
 if (Symbol.for('expo.builtin') in TextDecoder) Object.assign(globalThis, { Buffer: undefined });
 try {
-  module.exports = jest.requireActual('@exodus/bytes/encoding.js');
+  module.exports = jest.requireActual('@exodus/bytes/encoding-lite.js');
 } finally {
   Object.assign(globalThis, { Buffer: nodeBuffer });
 }

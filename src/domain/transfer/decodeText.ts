@@ -1,6 +1,0 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
-
-export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(bytes) ?? undefined);
-}
