@@ -28,16 +28,14 @@ export const DetailSections = memo(function DetailSections(scope: StatisticsScop
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setCardWidth(layout.width)}
     >
       <ProPromotionCard title={t('statistics.proTitle')} message={t('statistics.proMessage')} />
+      {hasCharts && <CumulativeSection {...scope} cardWidth={cardWidth} />}
       <DeferredContent>
-        {hasCharts && <CumulativeSection {...scope} cardWidth={cardWidth} />}
+        {hasCharts && <MonthlySection {...scope} cardWidth={cardWidth} />}
         <DeferredContent>
-          {hasCharts && <MonthlySection {...scope} cardWidth={cardWidth} />}
-          <DeferredContent>
-            {hasCharts && <TopDestinationSection {...scope} />}
-            {hasCharts && scope.profileId === undefined && <RoiComparisonSection {...scope} />}
-            <InsightLinks {...scope} />
-            <CoverageSection {...scope} />
-          </DeferredContent>
+          {hasCharts && <TopDestinationSection {...scope} />}
+          {hasCharts && scope.profileId === undefined && <RoiComparisonSection {...scope} />}
+          <InsightLinks {...scope} />
+          <CoverageSection {...scope} />
         </DeferredContent>
       </DeferredContent>
     </Column>
