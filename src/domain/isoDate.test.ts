@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { addCalendarDays } from './isoDate';
+
 // Jest cannot change the zone of its own process, so each zone runs in a child process.
 const SCRIPT = `
   const { addCalendarDays, countDaysBetween, formatIsoDate, parseIsoDate } = require('./src/domain/isoDate');
@@ -38,4 +40,12 @@ test.each([
     dateText: 'Freitag, 1. Jänner 2027',
     monthText: 'January 2027',
   });
+});
+
+test.each([
+  ['0000-01-01', -1, '0000-01-01'],
+  ['0099-12-31', 1, '0100-01-01'],
+  ['9999-12-30', 7, '9999-12-31'],
+])('addCalendarDays(%s, %i) returns %s', (date, dayCount, expectedDate) => {
+  expect(addCalendarDays(date, dayCount)).toBe(expectedDate);
 });

@@ -7,6 +7,12 @@ export type IsoDate = string;
 /** Calendar month as `YYYY-MM`. */
 export type IsoMonth = string;
 
+/** An import or a link can supply these dates, so date arithmetic clamps its result to them. */
+const MIN_ISO_DATE = '0000-01-01';
+const MAX_ISO_DATE = '9999-12-31';
+const MIN_TIME_MS = Date.parse(MIN_ISO_DATE);
+const MAX_TIME_MS = Date.parse(MAX_ISO_DATE);
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function formatIsoDate(instant: Date | number): IsoDate {
   return formatISO(instant, { representation: 'date' });
@@ -17,9 +23,17 @@ export function parseIsoDate(date: IsoDate): Date {
   return parseISO(date);
 }
 
+/** `monthAndDay` is `MM-DD`. */
+export function createIsoDate(year: number, monthAndDay: string): IsoDate {
+  if (year < getYear(MIN_ISO_DATE)) return MIN_ISO_DATE;
+  if (year > getYear(MAX_ISO_DATE)) return MAX_ISO_DATE;
+  return `${String(year).padStart(4, '0')}-${monthAndDay}`;
+}
+
 /** `Date.parse` reads a date without a time as UTC, where every day has the same length. */
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
-  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+  const timeMs = Date.parse(date) + dayCount * millisecondsInDay;
+  return new Date(Math.min(Math.max(timeMs, MIN_TIME_MS), MAX_TIME_MS)).toISOString().slice(0, 10);
 }
 
 /** The result is negative when `endDate` precedes `startDate`. */

@@ -1,4 +1,4 @@
-import { getMonthNumber, getYear, type IsoDate } from './isoDate';
+import { createIsoDate, getMonthNumber, getYear, type IsoDate } from './isoDate';
 import { compareStrings } from './ordering';
 import { getDefaultSeasonId } from './recordIds';
 import type { Season, Unstamped } from './records';
@@ -36,7 +36,10 @@ export function findCurrentSeason(seasons: readonly Season[], today: IsoDate): S
 /** Returns the pass year, 1 October to 30 September, that contains `date`. */
 export function getPassYearRange(date: IsoDate): DateRange {
   const startYear = getPassStartYear(date);
-  return { startDate: `${startYear}-10-01`, endDate: `${startYear + 1}-09-30` };
+  return {
+    startDate: createIsoDate(startYear, '10-01'),
+    endDate: createIsoDate(startYear + 1, '09-30'),
+  };
 }
 
 export function getPassStartYear(date: IsoDate): number {

@@ -1,4 +1,4 @@
-import { getYear, type IsoDate } from '../isoDate';
+import { createIsoDate, getYear, type IsoDate } from '../isoDate';
 import { getTotals, type Ledger, type Totals } from '../ledger';
 import type { Season } from '../records';
 import { areRangesOverlapping, type DateRange } from '../seasons';
@@ -15,7 +15,7 @@ export interface SeasonComparison {
 
 /** 29 February maps to 28 February. */
 export function subtractYear(date: IsoDate): IsoDate {
-  return `${getYear(date) - 1}${date.slice(4).replace('-02-29', '-02-28')}`;
+  return createIsoDate(getYear(date) - 1, date.slice(5).replace('02-29', '02-28'));
 }
 
 /** Returns the season that covers the dates of `season` one year earlier. `seasons` is chronological. */
