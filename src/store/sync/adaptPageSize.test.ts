@@ -60,6 +60,18 @@ test('fast responses double pageSize from 1 up to 500', async () => {
   expect(pageSizes).toEqual([1, 2, 4, 8, 16, 32, 64, 128, 256, 500]);
 });
 
+test('at a constant latency of 3 s, pageSize grows from 1 and 600 records take 11 requests', async () => {
+  const { account, newDevice } = await prepareFirstDownload();
+  await countFailedRuns(newDevice, createFailingCaller('timeout'));
+  let requestCount = 0;
+  await newDevice.runSync((name, request) => {
+    requestCount += 1;
+    jest.setSystemTime(Date.now() + 3_000);
+    return account.callServer(name, request);
+  });
+  expect(requestCount).toBe(11);
+});
+
 test('a failure other than a timeout keeps pageSize', async () => {
   const { newDevice } = await prepareFirstDownload();
   await newDevice.runSync(createFailingCaller('timeout'));

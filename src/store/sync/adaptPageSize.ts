@@ -5,9 +5,9 @@ import { isSessionActive, type SyncSession } from './syncSession';
 import { pageSizeChanged } from './syncSlice';
 
 const SHRINK_FACTOR = 0.2;
-const GROWTH_FACTOR = 2;
-/** After a response this fast, a page of `GROWTH_FACTOR` times the size takes half the timeout. */
-const FAST_RESPONSE_MS = 2_500;
+const MAX_GROWTH_FACTOR = 2;
+/** Half the timeout. Pages grow until a response takes this long. */
+const TARGET_DURATION_MS = 5_000;
 
 /** Runs `sendRequest`. A timeout shrinks the following pages, and a fast response enlarges them. */
 export function adaptPageSize<Response>(
@@ -24,7 +24,8 @@ export function adaptPageSize<Response>(
     const startedAt = Date.now();
     try {
       const response = await sendRequest();
-      if (Date.now() - startedAt < FAST_RESPONSE_MS) scalePageSize(GROWTH_FACTOR);
+      const growthFactor = TARGET_DURATION_MS / (Date.now() - startedAt);
+      if (growthFactor > 1) scalePageSize(Math.min(growthFactor, MAX_GROWTH_FACTOR));
       return response;
     } catch (error) {
       if (getErrorReason(error) === 'timeout') scalePageSize(SHRINK_FACTOR);
