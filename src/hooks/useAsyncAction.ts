@@ -7,9 +7,13 @@ export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
 ): [runAction: (...args: Args) => void, isRunning: boolean] {
   const [isRunning, setIsRunning] = useState(false);
-  const runAction = useAsyncHandler((...args: Args) => {
+  const runAction = useAsyncHandler(async (...args: Args) => {
     setIsRunning(true);
-    return action(...args).finally(() => setIsRunning(false));
+    try {
+      await action(...args);
+    } finally {
+      setIsRunning(false);
+    }
   });
   return [runAction, isRunning];
 }
