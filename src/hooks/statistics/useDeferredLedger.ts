@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { Ledger } from '../../domain/ledger';
 import { selectLedger } from '../../store/selectors/ledgerSelectors';
 import { useAppSelector } from '../storeHooks';
@@ -9,6 +11,6 @@ import { useValueAfterPaint } from '../useValueAfterPaint';
  */
 export function useDeferredLedger(seasonId: string): Ledger {
   const ledger = useAppSelector((state) => selectLedger(state, seasonId));
-  const deferredLedger = useValueAfterPaint(ledger);
-  return useValueAfterPaint(seasonId) === seasonId ? deferredLedger : ledger;
+  const painted = useValueAfterPaint(useMemo(() => ({ seasonId, ledger }), [seasonId, ledger]));
+  return painted.seasonId === seasonId ? painted.ledger : ledger;
 }
