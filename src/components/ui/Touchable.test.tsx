@@ -33,3 +33,16 @@ test.each([
     expect(pressedIds).toEqual(expectedIds);
   },
 );
+
+test('a click without coordinates, from TalkBack or a keyboard, is never ignored', () => {
+  const onPress = jest.fn();
+  render(
+    <>
+      <Touchable testID="first" onPress={jest.fn()} />
+      <Touchable testID="second" onPress={onPress} />
+    </>,
+  );
+  pressControl('first', 1_000, 200);
+  fireEvent.press(screen.getByTestId('second'), { timeStamp: timestampMs + 50, nativeEvent: {} });
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
