@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { isDeepStrictEqual } from 'node:util';
 import { PNG } from 'pngjs';
 
 import { DESIGN_NUMBERS, getTheme } from '../../src/config/designs';
@@ -6,19 +7,27 @@ import type { ColorMode } from '../../src/config/theme';
 import { calculateContrast, MINIMUM_TEXT_CONTRAST, parseHexColor } from '../helpers/contrast';
 import { expect, openApp, test } from './support/fixtures';
 
-/** Returns the lowest contrast between `textColor` and any pixel behind the texts of `container`. */
-async function measureLowestContrast(container: Locator, textColor: string) {
-  const textBoxes = await container.evaluate((element) =>
+function measureTextBoxes(container: Locator) {
+  return container.evaluate((element) =>
     Array.from(element.querySelectorAll('[dir]'), (textElement) => {
       const range = document.createRange();
       range.selectNodeContents(textElement);
       return range.getBoundingClientRect().toJSON();
     }),
   );
+}
+
+/** Returns the lowest contrast between `textColor` and any pixel behind the texts of `container`. */
+async function measureLowestContrast(container: Locator, textColor: string) {
+  const textBoxes = await measureTextBoxes(container);
   expect(textBoxes.length).toBeGreaterThan(2);
   const { data, width } = PNG.sync.read(
     await container.page().screenshot({ style: '* { color: transparent !important }' }),
   );
+  // The app handles a resize asynchronously, so the texts can move before the screenshot.
+  if (!isDeepStrictEqual(await measureTextBoxes(container), textBoxes))
+    return measureLowestContrast(container, textColor);
+
   const foreground = parseHexColor(textColor);
   let lowestContrast = Infinity;
   for (const { left, top, right, bottom } of textBoxes) {
